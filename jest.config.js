@@ -1,0 +1,69 @@
+// Two projects: `node` for code that runs on the server or in scripts, `app` for code that runs on the phone.
+const NODE_TEST_DIRECTORIES = ['domain', 'functions', 'scripts', 'rules'];
+
+// Prefixes of packages that ship ES modules, Flow or JSX, which Jest must transform.
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@firebase',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'firebase/',
+  'flatbush',
+  'flatqueue',
+  'geokdbush',
+  'jose',
+  'kdbush',
+  'p-',
+  'quick-lru',
+  'react-native',
+  'robust-predicates',
+  'standard-navigation',
+  'supercluster',
+  'tinyqueue',
+  'uuid',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/bench/', '<rootDir>/functions/dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${TRANSFORMED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/__tests__/${directory}/**/*.test.js`),
+      transform: {
+        '\\.m?js$': [
+          'babel-jest',
+          { configFile: false, presets: [['@babel/preset-env', { targets: { node: 'current' } }]] },
+        ],
+      },
+      setupFiles: ['<rootDir>/__tests__/support/setupEnvironment.js'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map((directory) => `<rootDir>/__tests__/${directory}/`),
+      transform: { '\\.mjs$': 'babel-jest' },
+      setupFiles: [
+        '<rootDir>/__tests__/support/setupEnvironment.js',
+        'react-native-gesture-handler/jestSetup',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupApp.js'],
+    },
+  ],
+};

@@ -1,0 +1,8 @@
+// Gives components the services that the entry point created.
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return useContext(ServicesContext);
+}
