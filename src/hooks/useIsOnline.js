@@ -1,0 +1,9 @@
+// Whether the phone has a network connection.
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './useServices.js';
+
+export function useIsOnline() {
+  const { network } = useServices();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}
