@@ -1,0 +1,1 @@
+export const contributionRoutes = { screens: {}, modals: {} };

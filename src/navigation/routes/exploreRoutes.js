@@ -1,0 +1,3 @@
+import { NotFoundScreen } from '../../screens/NotFoundScreen.js';
+
+export const exploreRoutes = { screens: { NotFound: NotFoundScreen }, modals: {} };

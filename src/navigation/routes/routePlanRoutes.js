@@ -1,0 +1,1 @@
+export const routePlanRoutes = { screens: {}, modals: {} };
