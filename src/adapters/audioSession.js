@@ -1,0 +1,28 @@
+// The audio session for speech: audible with the silent switch on and the screen off, over lowered music.
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+
+const SPEECH_AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'duckOthers',
+};
+const RELEASE_RETRY_DELAY_MS = 500;
+
+export function createAudioSession() {
+  let releaseTimer;
+  return {
+    async activateSession() {
+      clearTimeout(releaseTimer);
+      await setAudioModeAsync(SPEECH_AUDIO_MODE);
+      await setIsAudioActiveAsync(true);
+    },
+    async releaseSession() {
+      try {
+        await setIsAudioActiveAsync(false);
+      } catch {
+        // iOS refuses while the last utterance is still leaving the output buffer.
+        releaseTimer = setTimeout(() => setIsAudioActiveAsync(false).catch(() => {}), RELEASE_RETRY_DELAY_MS);
+      }
+    },
+  };
+}
