@@ -10,9 +10,8 @@ const DEFAULT_PROJECT_ID = 'demo-wayside';
  * project is reached with Application Default Credentials, unless an emulator host variable is set.
  */
 export function connectFirebase({ projectId = process.env.GCLOUD_PROJECT ?? DEFAULT_PROJECT_ID } = {}) {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  const isEmulator =
-    projectId.startsWith('demo-') || Boolean(FIRESTORE_EMULATOR_HOST || FIREBASE_AUTH_EMULATOR_HOST);
+  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST || process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  const isEmulator = projectId.startsWith('demo-') || Boolean(emulatorHost);
   if (isEmulator) {
     // Both hosts are set together, so that no command writes to an emulator and a real project at once.
     process.env.FIRESTORE_EMULATOR_HOST ||= '127.0.0.1:8080';
