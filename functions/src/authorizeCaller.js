@@ -1,6 +1,7 @@
 // Decides who may call a function, from server-written documents: an ID token outlives a deletion or a
 // role change by up to an hour.
 import { AppError } from '../../domain/errors.js';
+import { readEntitlement } from './entitlements/entitlementStore.js';
 
 /**
  * @param access `public`, `authenticated` (a valid token), `member` (`users/{uid}` exists), `pro` or `moderator`.
@@ -16,12 +17,10 @@ export async function authorizeCaller({ firestore, auth, access }) {
   if (access === 'moderator' && user.role !== 'moderator') {
     throw new AppError('permission-denied', `role must be moderator, received ${user.role}`);
   }
-  if (access === 'pro') {
-    const entitlement = (await firestore.doc(`entitlements/${auth.uid}`).get()).data();
-    const expiresAt = entitlement?.expiresAt?.toMillis() ?? Infinity;
-    if (!entitlement?.isPro || expiresAt <= Date.now()) {
-      throw new AppError('permission-denied', 'The caller has no active Pro entitlement');
-    }
+  if (access === 'pro' && !(await readEntitlement(firestore, auth.uid))?.isPro) {
+    throw new AppError('permission-denied', 'The caller has no active Pro entitlement', {
+      userMessage: 'This needs Wayside Pro.',
+    });
   }
   return { ...user, uid: auth.uid };
 }
