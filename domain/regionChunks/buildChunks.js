@@ -1,0 +1,37 @@
+// Builds a region's chunk documents, and the manifest change that publishes them.
+import { createDocument } from '../tiles/createDocument.js';
+import { getChunkPath } from '../tiles/documents.js';
+import { buildManifestDocuments, readManifests } from '../tiles/manifestDocuments.js';
+import { countBytes, encodeChunk, splitIntoChunks } from './chunkCodec.js';
+import { getRegionId } from './regionManifest.js';
+
+/**
+ * @param markers Every marker of the region, of any status, with its stored `updatedAt`.
+ * @returns `documents`, a Map from path to fields, and `chunks` for `publishChunks`.
+ */
+export function buildChunks(regionName, markers) {
+  const documents = splitIntoChunks(markers).map((chunkMarkers) =>
+    createDocument(`a chunk of ${regionName}`, encodeChunk(chunkMarkers)),
+  );
+  const regionId = getRegionId(regionName);
+  return {
+    documents: new Map(documents.map((document) => [getChunkPath(regionId, document.version), document])),
+    chunks: documents.map(({ version, payload }) => ({ version, byteCount: countBytes(payload) })),
+  };
+}
+
+/**
+ * Call this in a transaction once the chunk documents are stored.
+ *
+ * @param builtAt The `updatedAt` of the region's manifest entry, read before its markers were.
+ * @returns A Map from path to the new fields, or to null for a replaced chunk.
+ */
+export async function publishChunks({ regionName, chunks, builtAt, readDocument }) {
+  const manifests = await readManifests(readDocument);
+  const entry = manifests.regionEntries.find(({ name }) => name === regionName);
+  const deletions = entry.chunks
+    .filter((previous) => !chunks.some(({ version }) => version === previous.version))
+    .map(({ version }) => [getChunkPath(getRegionId(regionName), version), null]);
+  Object.assign(entry, { chunks, builtAt });
+  return new Map([...deletions, ...buildManifestDocuments(manifests)]);
+}
