@@ -4,6 +4,7 @@ const SHARED_COLORS = {
   accent: '#E8743A',
   onAccent: '#14161D',
   accentSurface: 'rgba(232, 116, 58, 0.1)',
+  highlight: 'rgba(232, 116, 58, 0.26)',
   onImage: '#F4EFE6',
   imageOverlay: 'rgba(20, 22, 29, 0.72)',
   backdrop: 'rgba(8, 9, 12, 0.6)',
