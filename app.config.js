@@ -28,9 +28,9 @@ module.exports = {
       monochromeImage: './assets/brand/adaptive-foreground.png',
       backgroundImage: './assets/brand/adaptive-background.png',
     },
+    // WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and older.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

@@ -38,16 +38,23 @@ export function getLongDistanceParts(distanceM, units) {
     : { value: formatMagnitude(distanceM / METERS_PER_MILE), unit: 'mi', unitName: 'miles' };
 }
 
-/** Feet or metres, rounded to 10, when close; otherwise miles or kilometres. */
+/** Always feet or metres, rounded to 10. */
+function getShortDistanceParts(distanceM, units) {
+  const formatTens = (value) => formatInteger(Math.round(value / 10) * 10);
+  return units === 'metric'
+    ? { value: formatTens(distanceM), unit: 'm', unitName: 'meters' }
+    : { value: formatTens(distanceM / METERS_PER_FOOT), unit: 'ft', unitName: 'feet' };
+}
+
+/** Feet or metres when close, otherwise miles or kilometres. */
 export function getDistanceParts(distanceM, units) {
-  const formatTens = (value) => String(Math.round(value / 10) * 10);
-  if (units === 'metric' && distanceM < 995) {
-    return { value: formatTens(distanceM), unit: 'm', unitName: 'meters' };
-  }
-  if (units !== 'metric' && distanceM < METERS_PER_MILE / 10) {
-    return { value: formatTens(distanceM / METERS_PER_FOOT), unit: 'ft', unitName: 'feet' };
-  }
-  return getLongDistanceParts(distanceM, units);
+  const isClose = distanceM < (units === 'metric' ? 995 : METERS_PER_MILE / 10);
+  return isClose ? getShortDistanceParts(distanceM, units) : getLongDistanceParts(distanceM, units);
+}
+
+export function formatShortDistance(distanceM, units) {
+  const { value, unit } = getShortDistanceParts(distanceM, units);
+  return `${value} ${unit}`;
 }
 
 export function formatDistance(distanceM, units) {

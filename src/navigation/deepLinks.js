@@ -10,7 +10,7 @@ export function getRouteForLink(url) {
   const [path, query = ''] = url.slice(LINK_PREFIX.length).split(/[?#]/);
   const [resource, id, ...extraSegments] = path.toLowerCase().split('/').filter(Boolean);
   if (resource === undefined) return null;
-  if (resource === 'submissions') return { name: 'MySubmissions' };
+  if (resource === 'submissions' && id === undefined) return { name: 'MySubmissions' };
   if (!isValidId(id) || extraSegments.length > 0) return NOT_FOUND_ROUTE;
 
   switch (resource) {
@@ -19,6 +19,8 @@ export function getRouteForLink(url) {
         name: 'MarkerDetail',
         params: { markerId: id, autoplay: query.split('&').includes('autoplay=true') },
       };
+    case 'submissions':
+      return { name: 'MySubmissions', params: { submissionId: id } };
     case 'trip':
       return { name: 'TripDetail', params: { sessionId: id } };
     case 'native-land':

@@ -1,5 +1,12 @@
 // A modal bottom sheet that fits its content and scrolls when that is too tall.
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,16 +28,19 @@ function Backdrop(props) {
   );
 }
 
-/** The content renders in a portal above the navigator, so it must get navigation callbacks as props. */
+/** The sheet lies above the navigator, so it hides while another screen covers the one that owns it. */
 export function Sheet({ isVisible, title, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isOpen = useIsFocused() && isVisible;
   const sheetRef = useRef(null);
   const isPresentedRef = useRef(false);
   useBackPress(isVisible, onClose);
 
   useEffect(() => {
-    if (!isVisible) return undefined;
+    if (!isOpen) return undefined;
     const sheet = sheetRef.current;
     isPresentedRef.current = true;
     sheet.present();
@@ -38,7 +48,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
       if (isPresentedRef.current) sheet.dismiss();
       isPresentedRef.current = false;
     };
-  }, [isVisible]);
+  }, [isOpen]);
 
   function handleDismiss() {
     if (!isPresentedRef.current) return;
@@ -69,7 +79,9 @@ export function Sheet({ isVisible, title, onClose, children }) {
             {title}
           </AppText>
         )}
-        {children}
+        <NavigationContext value={navigation}>
+          <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        </NavigationContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
