@@ -65,7 +65,10 @@ module.exports = {
         '<rootDir>/__tests__/support/setupEnvironment.js',
         'react-native-gesture-handler/jestSetup',
       ],
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupApp.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/__tests__/support/setupApp.js',
+        '<rootDir>/__tests__/support/setupDevice.js',
+      ],
     },
   ],
 };

@@ -1,8 +1,4 @@
 // Mocks for the native UI libraries. Device modules have stateful mocks in __mocks__/.
-import vm from 'node:vm';
-
-// jest-expo replaces fetch with one that sends nothing.
-globalThis.fetch = vm.runInThisContext('fetch');
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
