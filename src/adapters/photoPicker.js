@@ -27,8 +27,7 @@ async function takePhoto() {
 
 async function choosePhotos(maxCount) {
   const options = { ...PICKER_OPTIONS, allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
-  // Android's fallback picker ignores `selectionLimit`.
-  return getUris(await ImagePicker.launchImageLibraryAsync(options)).slice(0, maxCount);
+  return getUris(await ImagePicker.launchImageLibraryAsync(options));
 }
 
 async function inspectPhoto(uri) {
