@@ -1,19 +1,14 @@
 // Finds cities of the covered regions by name, optionally followed by a region: "portland, me".
 import { getDistanceM } from '../../../domain/geo.js';
 import { findRegionByName } from '../../../domain/regions.js';
+import { normalizeTitle } from '../../../domain/titles.js';
 
 const MAX_RESULT_COUNT = 10;
 // Within this distance of the origin, population matters more than distance.
 const LOCAL_DISTANCE_M = 100_000;
 
 function splitWords(text) {
-  return (
-    text
-      .normalize('NFD')
-      .replace(/[\p{M}'’.]/gu, '')
-      .toLowerCase()
-      .match(/[\p{L}\p{N}]+/gu) ?? []
-  );
+  return normalizeTitle(text).split(' ').filter(Boolean);
 }
 
 function getProminence(city, origin) {

@@ -1,0 +1,121 @@
+// Model-written samples: places in downtown Austin, where the sample route begins. Positions are approximate.
+
+export const DOWNTOWN_AUSTIN_PLACES = [
+  {
+    title: 'Texas State Capitol',
+    category: 'historical_marker',
+    location: { lat: 30.2747, lng: -97.7404, locality: 'Austin', region: 'Texas' },
+    text: 'The Capitol was dedicated in 1888 and is faced with sunset red granite from a quarry near Marble Falls. Texas paid its builders with three million acres of Panhandle land, which became the XIT Ranch.\n\nElijah E. Myers designed the building, and convicts and Scottish stonecutters worked its stone. With the Goddess of Liberty on its dome, it stands taller than the United States Capitol.',
+  },
+  {
+    title: "Texas Governor's Mansion",
+    category: 'historical_marker',
+    location: { lat: 30.2727, lng: -97.7431, locality: 'Austin', region: 'Texas' },
+    text: 'Master builder Abner Cook finished this Greek Revival house in 1856, and Gov. Elisha M. Pease was the first to live in it. An arsonist badly damaged it in 2008. It reopened four years later.',
+  },
+  {
+    title: 'Old General Land Office',
+    category: 'historical_marker',
+    location: { lat: 30.2728, lng: -97.7393, locality: 'Austin', region: 'Texas' },
+    text: 'Completed in 1857, this castle-like building is the oldest surviving state office building in Texas. William Sydney Porter worked here as a draftsman before he became known as O. Henry. It now houses the Capitol Visitors Center.',
+  },
+  {
+    title: 'Texas African American History Memorial',
+    category: 'historical_marker',
+    location: { lat: 30.2733, lng: -97.7414, locality: 'Austin', region: 'Texas' },
+    text: "Ed Dwight's bronze and granite memorial was unveiled on the Capitol's south lawn in 2016. It traces Black history in Texas from the 1500s, with emancipation on Juneteenth at its center.",
+  },
+  {
+    title: 'Tejano Monument',
+    category: 'historical_marker',
+    location: { lat: 30.273, lng: -97.7403, locality: 'Austin', region: 'Texas' },
+    text: 'Dedicated in 2012, this group of bronze figures by Armando Hinojosa honors the Spanish and Mexican settlers of Texas. It includes an explorer, a vaquero, a family and a pair of longhorns.',
+  },
+  {
+    title: 'Lundberg Bakery',
+    category: 'historical_marker',
+    location: { lat: 30.2723, lng: -97.7415, locality: 'Austin', region: 'Texas' },
+    text: 'Swedish immigrant Charles Lundberg opened his bakery here in 1876. The building served as a bakery until the 1930s and was rescued from demolition in the 1960s.',
+  },
+  {
+    title: 'Paramount Theatre',
+    category: 'historical_marker',
+    location: { lat: 30.2694, lng: -97.742, locality: 'Austin', region: 'Texas' },
+    text: 'The theater opened in 1915 as the Majestic, a vaudeville house designed by John Eberson. Harry Houdini performed on its stage. It took the name Paramount in 1930.',
+  },
+  {
+    title: 'Angelina Eberly Statue',
+    category: 'historical_marker',
+    location: { lat: 30.2684, lng: -97.7429, locality: 'Austin', region: 'Texas' },
+    text: "In 1842 innkeeper Angelina Eberly fired a cannon to warn Austin that Sam Houston's men were hauling away the Republic's archives. Townspeople chased them down and brought the papers back. Cartoonist Pat Oliphant made the statue.",
+  },
+  {
+    title: 'Driskill Hotel',
+    category: 'historical_marker',
+    location: { lat: 30.2681, lng: -97.7417, locality: 'Austin', region: 'Texas' },
+    text: 'Cattleman Col. Jesse Driskill opened this Romanesque hotel in 1886 and lost it within two years. Lyndon Johnson met Lady Bird here for their first date in 1934, and later returned to wait for election results.',
+  },
+  {
+    title: 'Scarbrough Building',
+    category: 'historical_marker',
+    location: { lat: 30.2679, lng: -97.7432, locality: 'Austin', region: 'Texas' },
+    text: 'An eight-story office building at Sixth Street and Congress Avenue, completed in 1910.',
+    textType: 'listing',
+  },
+  {
+    title: 'Littlefield Building',
+    category: 'historical_marker',
+    location: { lat: 30.2682, lng: -97.7424, locality: 'Austin', region: 'Texas' },
+    text: "An office building at Sixth Street and Congress Avenue, built for George W. Littlefield's American National Bank.",
+    textType: 'listing',
+  },
+  {
+    title: "St. Mary's Cathedral",
+    category: 'historical_marker',
+    location: { lat: 30.2711, lng: -97.7399, locality: 'Austin', region: 'Texas' },
+    text: 'Nicholas J. Clayton, later the leading architect of Galveston, designed this limestone Gothic church in the 1870s. It became a cathedral when the Diocese of Austin was formed after World War II.',
+  },
+  {
+    title: 'O. Henry House',
+    category: 'historical_marker',
+    location: { lat: 30.2657, lng: -97.7391, locality: 'Austin', region: 'Texas' },
+    text: 'William Sydney Porter rented this cottage with his wife and daughter in the 1890s, while he worked as a bank teller. It was moved to Brush Square in 1934 and opened as a museum.',
+  },
+  {
+    title: 'Susanna Dickinson House',
+    category: 'historical_marker',
+    location: { lat: 30.2658, lng: -97.7394, locality: 'Austin', region: 'Texas' },
+    text: 'Susanna Dickinson survived the Battle of the Alamo and carried news of its fall to Sam Houston. Her husband Joseph Hannig built this stone house in 1869.',
+  },
+  {
+    title: 'Wooldridge Square',
+    category: 'park_site',
+    location: { lat: 30.2724, lng: -97.7456, locality: 'Austin', region: 'Texas' },
+    text: "This natural bowl is one of four public squares in Edwin Waller's 1839 plan of Austin. Its bandstand has been a stage for concerts and campaign speeches for more than a century.",
+  },
+  {
+    title: 'Republic Square',
+    category: 'interpretive_sign',
+    location: { lat: 30.2678, lng: -97.7473, locality: 'Austin', region: 'Texas' },
+    text: 'The first lots in Austin were auctioned under the live oaks here in 1839. By the early 1900s the square was the heart of a Mexican American neighborhood.',
+  },
+  {
+    title: 'Bremond Block',
+    category: 'historical_marker',
+    location: { lat: 30.2707, lng: -97.7477, locality: 'Austin', region: 'Texas' },
+    text: 'Members of the Bremond family, who were merchants and bankers, lived side by side on this block. Its Victorian houses include the Second Empire mansion built for John Bremond Jr. in 1886.',
+    isPrivateProperty: true,
+  },
+  {
+    title: 'Congress Avenue Bridge Bats',
+    category: 'interpretive_sign',
+    location: { lat: 30.2613, lng: -97.7453, locality: 'Austin', region: 'Texas' },
+    text: 'When the bridge was rebuilt in 1980, the narrow gaps under its deck turned out to be ideal roosts for Mexican free-tailed bats. They arrive each spring, raise their pups here and stream out at dusk to hunt insects.',
+  },
+  {
+    title: 'Buford Tower',
+    category: 'historical_marker',
+    location: { lat: 30.2647, lng: -97.7486, locality: 'Austin', region: 'Texas' },
+    text: 'Austin firefighters trained on this six-story brick tower from 1930. It was restored as a bell tower in 1978 and named for Capt. James L. Buford, who died attempting a flood rescue.',
+  },
+];

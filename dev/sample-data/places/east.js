@@ -1,0 +1,127 @@
+// Model-written samples: places in the eastern United States. Positions are approximate.
+
+export const EASTERN_PLACES = [
+  {
+    title: 'Statue of Liberty',
+    category: 'park_site',
+    location: { lat: 40.6892, lng: -74.0445, locality: 'New York City', region: 'New York' },
+    text: 'A gift from the people of France, the statue was dedicated in 1886. Frédéric Auguste Bartholdi shaped its copper skin, and Gustave Eiffel designed the frame inside.',
+  },
+  {
+    title: 'Federal Hall',
+    category: 'park_site',
+    location: { lat: 40.7073, lng: -74.0102, locality: 'New York City', region: 'New York' },
+    text: 'George Washington took the oath as first president on this site on April 30, 1789. The present building opened in 1842 as the Custom House.',
+  },
+  {
+    title: 'Stonewall Inn',
+    category: 'historical_marker',
+    location: { lat: 40.7338, lng: -74.0021, locality: 'New York City', region: 'New York' },
+    text: 'Patrons of this bar resisted a police raid on June 28, 1969. The nights of protest that followed became a turning point in the movement for LGBTQ rights.',
+  },
+  {
+    title: 'Old City Hall Station',
+    category: 'historical_marker',
+    location: { lat: 40.7126, lng: -74.0067, locality: 'New York City', region: 'New York' },
+    text: "New York's first subway ride began at this vaulted, tiled station in 1904. Its curved platform could not take longer trains, and it closed in 1945. It lies out of sight beneath City Hall Park.",
+    status: 'hidden',
+  },
+  {
+    title: 'Fort Ticonderoga',
+    category: 'historical_marker',
+    location: { lat: 43.8417, lng: -73.3875, locality: 'Ticonderoga', region: 'New York' },
+    text: 'The French began this fort in 1755 and called it Carillon. Ethan Allen and Benedict Arnold seized it in 1775, and Henry Knox hauled its cannon to Boston that winter.',
+  },
+  {
+    title: 'Old North Church',
+    category: 'historical_marker',
+    location: { lat: 42.3663, lng: -71.0544, locality: 'Boston', region: 'Massachusetts' },
+    text: "Built in 1723, this is Boston's oldest standing church. Two lanterns hung in its steeple on April 18, 1775, signaled that British troops were crossing the Charles River.",
+  },
+  {
+    title: 'Old Man of the Mountain',
+    category: 'historical_marker',
+    location: { lat: 44.1606, lng: -71.6834, locality: 'Franconia', region: 'New Hampshire' },
+    text: 'Five granite ledges on Cannon Mountain once formed the profile of a face, the emblem of New Hampshire. They collapsed on May 3, 2003.',
+    status: 'missing',
+  },
+  {
+    title: 'Independence Hall',
+    category: 'park_site',
+    location: { lat: 39.9489, lng: -75.15, locality: 'Philadelphia', region: 'Pennsylvania' },
+    text: 'The Declaration of Independence was adopted in this building in 1776. Eleven years later the Constitution was debated and signed in the same room.',
+  },
+  {
+    title: 'Little Round Top',
+    category: 'interpretive_sign',
+    location: { lat: 39.792, lng: -77.2367, locality: 'Gettysburg', region: 'Pennsylvania' },
+    text: 'Union troops reached this rocky hill just ahead of a Confederate attack on July 2, 1863. The 20th Maine held the end of the line with a bayonet charge.',
+  },
+  {
+    title: 'Gettysburg National Cemetery',
+    category: 'park_site',
+    location: { lat: 39.82, lng: -77.2312, locality: 'Gettysburg', region: 'Pennsylvania' },
+    text: "More than 3,500 Union soldiers are buried here. Abraham Lincoln gave the Gettysburg Address at the cemetery's dedication on November 19, 1863.",
+  },
+  {
+    title: 'Fort McHenry',
+    category: 'park_site',
+    location: { lat: 39.2631, lng: -76.5799, locality: 'Baltimore', region: 'Maryland' },
+    text: 'British ships bombarded this fort for 25 hours in September 1814. The sight of its flag the next morning moved Francis Scott Key to write The Star-Spangled Banner.',
+  },
+  {
+    title: 'Lincoln Memorial',
+    category: 'park_site',
+    location: { lat: 38.8893, lng: -77.0502, locality: 'Washington', region: 'District of Columbia' },
+    text: "Henry Bacon's memorial was dedicated in 1922 and holds Daniel Chester French's seated Lincoln. Marian Anderson sang from its steps in 1939, and Dr. Martin Luther King Jr. spoke here in 1963.",
+  },
+  {
+    title: 'Robert E. Lee Monument',
+    category: 'historical_marker',
+    location: { lat: 37.5538, lng: -77.4601, locality: 'Richmond', region: 'Virginia' },
+    text: 'An equestrian statue of the Confederate general stood on Monument Avenue from 1890. It became a center of protest in 2020, and the state removed it on September 8, 2021.',
+    status: 'removed',
+  },
+  {
+    title: "John Brown's Fort",
+    category: 'park_site',
+    location: { lat: 39.3232, lng: -77.7297, locality: 'Harpers Ferry', region: 'West Virginia' },
+    text: 'John Brown and his raiders made their last stand in this armory engine house in October 1859. The building has since been moved four times.',
+  },
+  {
+    title: 'Wright Brothers National Memorial',
+    category: 'park_site',
+    location: { lat: 36.0143, lng: -75.6679, locality: 'Kill Devil Hills', region: 'North Carolina' },
+    text: 'Orville and Wilbur Wright made four powered flights near this hill on December 17, 1903. The first lasted twelve seconds and covered 120 feet.',
+  },
+  {
+    title: 'Fort Sumter',
+    category: 'park_site',
+    location: { lat: 32.7523, lng: -79.8747, locality: 'Charleston', region: 'South Carolina' },
+    text: 'Confederate guns opened fire on this island fort on April 12, 1861, beginning the Civil War. Maj. Robert Anderson surrendered after 34 hours.',
+  },
+  {
+    title: 'Beaufort Historic District',
+    category: 'historical_marker',
+    location: { lat: 32.435, lng: -80.668, locality: 'Beaufort', region: 'South Carolina' },
+    text: "Union forces occupied Beaufort in 1861, which spared its houses. Robert Smalls, who escaped slavery by commandeering a Confederate steamer, later bought his enslaver's home here and served in Congress.",
+  },
+  {
+    title: 'Castillo de San Marcos',
+    category: 'park_site',
+    location: { lat: 29.8978, lng: -81.3115, locality: 'St. Augustine', region: 'Florida' },
+    text: 'Spain began this fortress in 1672. Its walls of coquina, a soft stone made of shells, absorbed cannonballs, and it was never taken by force.',
+  },
+  {
+    title: 'Plymouth Rock',
+    category: 'historical_marker',
+    location: { lat: 41.9581, lng: -70.6621, locality: 'Plymouth', region: 'Massachusetts' },
+    text: "Tradition says that the Mayflower's passengers stepped ashore on this boulder in 1620, in the homeland of the Wampanoag. No account from the time mentions it.",
+  },
+  {
+    title: 'Ebenezer Baptist Church',
+    category: 'park_site',
+    location: { lat: 33.7553, lng: -84.3742, locality: 'Atlanta', region: 'Georgia' },
+    text: 'Martin Luther King Jr. was baptized in this church and served as its co-pastor with his father from 1960. His funeral was held here in 1968.',
+  },
+];

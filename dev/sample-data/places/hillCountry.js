@@ -1,0 +1,120 @@
+// Model-written samples: places along US 290 from Oak Hill to Fredericksburg. Positions are approximate.
+
+export const HILL_COUNTRY_PLACES = [
+  {
+    title: 'Old Rock Store',
+    category: 'historical_marker',
+    location: { lat: 30.2352, lng: -97.8585, locality: 'Austin', region: 'Texas' },
+    text: 'James Andrew Patton built this limestone general store in 1898 for the community of Oak Hill. Quarries nearby had supplied stone for the State Capitol.',
+  },
+  {
+    title: 'Convict Hill',
+    category: 'interpretive_sign',
+    location: { lat: 30.2325, lng: -97.868, locality: 'Austin', region: 'Texas' },
+    text: 'State prisoners quarried limestone on this hill in the 1880s for the new Capitol. The stone streaked when exposed to weather, so it went into the foundation and inner walls, and granite was used outside.',
+  },
+  {
+    title: 'Dripping Springs',
+    category: 'historical_marker',
+    location: { lat: 30.1921, lng: -98.0876, locality: 'Dripping Springs', region: 'Texas' },
+    text: 'The Moss, Pound and Wallace families settled here in the 1850s. Indiana Moss is credited with naming the town, after water that dripped from a limestone ledge.',
+  },
+  {
+    title: 'Dr. Pound Farmstead',
+    category: 'historical_marker',
+    location: { lat: 30.203, lng: -98.082, locality: 'Dripping Springs', region: 'Texas' },
+    text: 'Dr. Joseph M. Pound and his wife Sarah built a log house here in the 1850s. It served the young settlement as a medical office, church and school.',
+  },
+  {
+    title: 'Henly',
+    category: 'historical_marker',
+    location: { lat: 30.1951, lng: -98.2162, locality: 'Henly', region: 'Texas' },
+    text: 'A ranching community on US 290 in western Hays County, between Dripping Springs and Johnson City.',
+    textType: 'listing',
+  },
+  {
+    title: 'Pedernales Falls',
+    category: 'park_site',
+    location: { lat: 30.337, lng: -98.252, locality: 'Johnson City', region: 'Texas' },
+    text: 'The Pedernales River slides over tilted slabs of limestone about 300 million years old. The state bought the surrounding Circle Bar Ranch in 1970 for a park. The river can flood within minutes.',
+  },
+  {
+    title: 'Lyndon B. Johnson Boyhood Home',
+    category: 'park_site',
+    location: { lat: 30.2752, lng: -98.4108, locality: 'Johnson City', region: 'Texas' },
+    text: "Lyndon Johnson's family moved to this house in 1913, when he was five. In 1937 he opened his first campaign for Congress with a speech from its porch.",
+  },
+  {
+    title: 'Johnson City',
+    category: 'historical_marker',
+    location: { lat: 30.277, lng: -98.409, locality: 'Johnson City', region: 'Texas' },
+    text: 'The town was founded in 1879 on land offered by James Polk Johnson, a relative of the future president. It won the county seat from Blanco in 1890.',
+  },
+  {
+    title: 'Blanco County Courthouse',
+    category: 'historical_marker',
+    location: { lat: 30.2784, lng: -98.4115, locality: 'Johnson City', region: 'Texas' },
+    text: 'A limestone courthouse in the Classical Revival style, designed by Henry T. Phelps and completed in 1916.',
+    textType: 'listing',
+  },
+  {
+    title: 'Johnson Settlement',
+    category: 'interpretive_sign',
+    location: { lat: 30.2742, lng: -98.4175, locality: 'Johnson City', region: 'Texas' },
+    text: "President Johnson's grandfather, Sam Ealy Johnson Sr., and his brother Tom gathered cattle here after the Civil War for drives to Kansas. Their dogtrot cabin still stands.",
+  },
+  {
+    title: 'Hye Post Office',
+    category: 'historical_marker',
+    location: { lat: 30.2426, lng: -98.57, locality: 'Hye', region: 'Texas' },
+    text: "Hiram G. Brown, known as Hye, built this store and post office in 1904. In 1965 President Johnson had Lawrence O'Brien sworn in as Postmaster General on its porch.",
+  },
+  {
+    title: 'Junction School',
+    category: 'park_site',
+    location: { lat: 30.2417, lng: -98.6085, locality: 'Stonewall', region: 'Texas' },
+    text: 'Lyndon Johnson began attending this one-room school at the age of four. He returned in 1965 to sign the Elementary and Secondary Education Act, with his first teacher beside him.',
+  },
+  {
+    title: 'Sauer-Beckmann Farm',
+    category: 'interpretive_sign',
+    location: { lat: 30.238, lng: -98.6215, locality: 'Stonewall', region: 'Texas' },
+    text: 'The Sauer family settled this land in 1869 and sold it to the Beckmanns in 1900. It is now a living history farm that shows German Texan life in the early twentieth century.',
+  },
+  {
+    title: 'Stonewall',
+    category: 'historical_marker',
+    location: { lat: 30.2361, lng: -98.6652, locality: 'Stonewall', region: 'Texas' },
+    text: 'Israel P. Nunez, who ran a stage stop nearby, named this community for Gen. Thomas J. Jackson. It is known for its peach orchards, and Lyndon Johnson was born just east of it in 1908.',
+  },
+  {
+    title: 'Luckenbach',
+    category: 'historical_marker',
+    location: { lat: 30.1794, lng: -98.757, locality: 'Fredericksburg', region: 'Texas' },
+    text: 'German farmers settled this spot on South Grape Creek in the 1800s. Hondo Crouch and his friends bought the hamlet in the early 1970s, and a 1977 Waylon Jennings song made it famous.',
+  },
+  {
+    title: 'Fort Martin Scott',
+    category: 'historical_marker',
+    location: { lat: 30.2497, lng: -98.8462, locality: 'Fredericksburg', region: 'Texas' },
+    text: 'The U.S. Army set up this post on Barons Creek in 1848, one of its first on the Texas frontier. The frontier soon moved west, and the troops left in 1853. The stone guardhouse is original.',
+  },
+  {
+    title: 'Nimitz Hotel',
+    category: 'historical_marker',
+    location: { lat: 30.2721, lng: -98.8674, locality: 'Fredericksburg', region: 'Texas' },
+    text: 'Charles Nimitz, a former seaman, ran this hotel and gave it a front shaped like a steamboat. His grandson Chester commanded the Pacific Fleet in World War II. It is now part of the National Museum of the Pacific War.',
+  },
+  {
+    title: 'Vereins Kirche',
+    category: 'historical_marker',
+    location: { lat: 30.2764, lng: -98.8725, locality: 'Fredericksburg', region: 'Texas' },
+    text: "Fredericksburg's German settlers built an eight-sided church in 1847 and used it as a school and town hall too. It was torn down in the 1890s. This replica opened in 1935.",
+  },
+  {
+    title: 'Enchanted Rock',
+    category: 'park_site',
+    location: { lat: 30.5064, lng: -98.8189, locality: 'Fredericksburg', region: 'Texas' },
+    text: 'This dome of pink granite is about a billion years old and rises 425 feet above the land around it. People have camped at its foot for more than ten thousand years.',
+  },
+];
