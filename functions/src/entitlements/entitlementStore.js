@@ -50,28 +50,23 @@ async function readSources(firestore, transaction, userId) {
   return new Map(snapshots.map((snapshot) => [snapshot.ref.path, fromFields(snapshot.data())]));
 }
 
-/** Writes one source and the entitlement that follows from it. It writes nothing for a deleted account. */
-async function writeSource(
-  firestore,
-  transaction,
-  { userId, reference, source, extraFields, replacedReference },
-) {
-  const user = await transaction.get(firestore.doc(`users/${userId}`));
-  if (!user.exists) return;
-  const sources = await readSources(firestore, transaction, userId);
-  if (replacedReference) {
-    sources.delete(replacedReference.path);
-    transaction.delete(replacedReference);
+/**
+ * Writes `sources` (`[{ reference, entitlement, extraFields }]`) and the entitlement that follows.
+ * It writes nothing for a deleted account.
+ */
+async function writeSources(firestore, transaction, { userId, sources }) {
+  if (!(await transaction.get(firestore.doc(`users/${userId}`))).exists) return;
+  const entitlementsByPath = await readSources(firestore, transaction, userId);
+  for (const { reference, entitlement, extraFields } of sources) {
+    entitlementsByPath.set(reference.path, entitlement);
+    transaction.set(reference, { userId, ...toFields(entitlement), ...extraFields });
   }
-  sources.set(reference.path, source);
-  const entitlement = selectEntitlement([...sources.values()], Date.now());
-  transaction.set(reference, { userId, ...toFields(source), ...extraFields });
+  const entitlement = selectEntitlement([...entitlementsByPath.values()], Date.now());
   transaction.set(firestore.doc(`entitlements/${userId}`), { userId, ...toFields(entitlement) });
 }
 
-async function assertNoOtherOwner(transaction, reference, userId) {
-  const snapshot = await transaction.get(reference);
-  if (snapshot.exists && snapshot.get('userId') !== userId) {
+function assertNoOtherOwner(snapshots, userId) {
+  if (snapshots.some((snapshot) => snapshot.exists && snapshot.get('userId') !== userId)) {
     throw new AppError('already-exists', 'The subscription belongs to another account', {
       reason: 'receipt-in-use',
       userMessage:
@@ -80,32 +75,42 @@ async function assertNoOtherOwner(transaction, reference, userId) {
   }
 }
 
+function toSubscriptionSource(firestore, { subscriptionId, isReplaced = false, ...entitlement }) {
+  return {
+    reference: getSubscriptionReference(firestore, entitlement.platform, subscriptionId),
+    entitlement,
+    extraFields: { subscriptionId, isReplaced, checkedAt: new Date() },
+  };
+}
+
 /**
  * Records what a store reported. The first account to present a subscription owns it.
  * @param subscription An entitlement plus `subscriptionId` and, after a plan change, `replacedSubscriptionId`.
+ *   Google Play can still report the replaced one as active, so it is recorded as ended for good.
  */
 export function saveSubscription(firestore, { userId, subscription }) {
-  const { platform, subscriptionId, replacedSubscriptionId } = subscription;
-  const reference = getSubscriptionReference(firestore, platform, subscriptionId);
-  const replacedReference =
-    replacedSubscriptionId && getSubscriptionReference(firestore, platform, replacedSubscriptionId);
+  const { platform, replacedSubscriptionId } = subscription;
+  const sources = [toSubscriptionSource(firestore, subscription)];
+  if (replacedSubscriptionId) {
+    const replaced = { platform, subscriptionId: replacedSubscriptionId, isReplaced: true };
+    sources.push(toSubscriptionSource(firestore, { ...replaced, isPro: false, expiresAt: 0 }));
+  }
   return firestore.runTransaction(async (transaction) => {
-    await assertNoOtherOwner(transaction, reference, userId);
-    if (replacedReference) await assertNoOtherOwner(transaction, replacedReference, userId);
-    await writeSource(firestore, transaction, {
-      userId,
-      reference,
-      source: subscription,
-      extraFields: { subscriptionId, checkedAt: new Date() },
-      replacedReference,
-    });
+    const snapshots = await transaction.getAll(...sources.map((source) => source.reference));
+    assertNoOtherOwner(snapshots, userId);
+    if (!snapshots[0].get('isReplaced')) await writeSources(firestore, transaction, { userId, sources });
   });
 }
 
 /** Grants Pro with no purchase, until `expiresAt` or, when that is null, indefinitely. */
 export function saveProGrant(firestore, { userId, expiresAt }) {
-  const reference = firestore.doc(`proGrants/${userId}`);
+  const source = { reference: firestore.doc(`proGrants/${userId}`), entitlement: { isPro: true, expiresAt } };
   return firestore.runTransaction((transaction) =>
-    writeSource(firestore, transaction, { userId, reference, source: { isPro: true, expiresAt } }),
+    writeSources(firestore, transaction, { userId, sources: [source] }),
   );
+}
+
+export async function revokeProGrant(firestore, userId) {
+  const grant = await firestore.doc(`proGrants/${userId}`).get();
+  if (grant.exists) await saveProGrant(firestore, { userId, expiresAt: Date.now() });
 }

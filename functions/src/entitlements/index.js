@@ -9,8 +9,8 @@ import { verifyReceipt } from './verifyReceipt.js';
 const receiptSchema = z.strictObject({ platform: z.enum(['ios', 'android']), token: z.string().min(1) });
 
 export function createEntitlementFunctions(dependencies) {
-  const { firestore, receiptVerifiers } = dependencies;
-  const secrets = Object.values(receiptVerifiers).flatMap((verifier) => verifier.secrets ?? []);
+  // Only the production entry names secrets: the emulator would look them up in Secret Manager.
+  const { firestore, receiptSecrets: secrets = [] } = dependencies;
   return {
     verifyReceipt: defineCallable({
       firestore,

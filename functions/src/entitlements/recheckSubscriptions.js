@@ -21,6 +21,7 @@ async function recheckSubscription(dependencies, snapshot) {
 }
 
 function isRecheckDue(snapshot) {
+  if (snapshot.get('isReplaced')) return false;
   const subscription = toSubscription(snapshot);
   const isRenewalDue = subscription.isPro && !isEntitlementActive(subscription, Date.now());
   return isRenewalDue || Date.now() - snapshot.get('checkedAt').toMillis() >= RECHECK_INTERVAL_MS;

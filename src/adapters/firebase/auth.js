@@ -38,7 +38,7 @@ const ERRORS_BY_AUTH_CODE = {
   },
 };
 
-export function createAuth(firebaseAuth, network = { isOnline: () => true }) {
+export function createAuth(firebaseAuth, network) {
   async function runAuthRequest(description, sendRequest) {
     try {
       await runRequest({ network, description }, sendRequest);

@@ -1,0 +1,36 @@
+// Deletes an account and everything that holds its id. Every step can be repeated, and the Auth account
+// goes last, so that an interrupted deletion can always be finished.
+import { deleteUserContributions } from '../contributions/deleteUserContributions.js';
+
+const OWNED_COLLECTIONS = [
+  'visits',
+  'sessions',
+  'manualVisits',
+  'savedMarkers',
+  'subscriptions',
+  'proGrants',
+  'entitlements',
+];
+const PAGE_SIZE = 500;
+
+function ignoreMissingUser(error) {
+  if (error.code !== 'auth/user-not-found') throw error;
+}
+
+async function deleteOwnedDocuments(firestore, collectionName, userId) {
+  const query = firestore.collection(collectionName).where('userId', '==', userId).select().limit(PAGE_SIZE);
+  for (let page = await query.get(); !page.empty; page = await query.get()) {
+    const batch = firestore.batch();
+    page.forEach((snapshot) => batch.delete(snapshot.ref));
+    await batch.commit();
+  }
+}
+
+export async function deleteAccount({ firestore, auth }, userId) {
+  // The claim stops ensureUser from recreating the user document, without which the user can write nothing.
+  await auth.setCustomUserClaims(userId, { isDeleting: true }).catch(ignoreMissingUser);
+  await firestore.doc(`users/${userId}`).delete();
+  await Promise.all(OWNED_COLLECTIONS.map((name) => deleteOwnedDocuments(firestore, name, userId)));
+  await deleteUserContributions({ firestore, uid: userId });
+  await auth.deleteUser(userId).catch(ignoreMissingUser);
+}
