@@ -9,7 +9,7 @@ import { decodeTile } from './tileCodec.js';
 import { getMarkerKey, listKeyPrefixes } from './tileKeys.js';
 
 /** Returns a function from a marker to the key of its tile, or else of the largest empty cell around it. */
-function createTileFinder(entries) {
+export function createTileFinder(entries) {
   const splitKeys = new Set(entries.flatMap(({ key }) => listKeyPrefixes(key.slice(0, -1))));
   return (marker) => {
     const markerKey = getMarkerKey(marker);

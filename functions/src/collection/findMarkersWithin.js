@@ -1,0 +1,21 @@
+// Finds the markers around a position by reading the few tiles that can hold them.
+import { getBoundsAround, getDistanceM } from '../../../domain/geo.js';
+import { intersectsBounds } from '../../../domain/tiles/bounds.js';
+import { getTilePath } from '../../../domain/tiles/documents.js';
+import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
+import { decodeTile } from '../../../domain/tiles/tileCodec.js';
+import { readConsistently } from './derivedDocuments.js';
+
+/** Resolves to marker summaries of every status, nearest first. */
+export function findMarkersWithin({ firestore, origin, radiusM }) {
+  const bounds = getBoundsAround(origin, radiusM);
+  return readConsistently(firestore, async (readDocument) => {
+    const { tileEntries } = await readManifests(readDocument);
+    const nearbyEntries = tileEntries.filter((entry) => intersectsBounds(entry.bounds, bounds));
+    const tiles = await Promise.all(nearbyEntries.map(({ key }) => readDocument(getTilePath(key))));
+    return tiles
+      .flatMap(decodeTile)
+      .filter((marker) => getDistanceM(origin, marker) <= radiusM)
+      .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
+  });
+}
