@@ -18,6 +18,11 @@ export function useHistory(selector) {
   return useStore(useServices().history.store, selector);
 }
 
+/** Whether an empty list may still fill, from the device or from the server. */
+export function useIsHistoryLoading() {
+  return useHistory(({ isLoading, syncStatus }) => isLoading || syncStatus === 'syncing');
+}
+
 export function useVisitedIds() {
   return useHistory(selectVisitedIds);
 }

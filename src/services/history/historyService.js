@@ -1,6 +1,7 @@
 // The current owner's trips, visits, saved markers, manual visits and route plans. A write resolves once it is
 // on the device. A write that fails rejects, stays in memory and is retried.
 import { isSessionActive } from '../../../domain/history/summaries.js';
+import { createHistoryExporter } from './historyExporter.js';
 import * as operations from './historyOperations.js';
 import { createHistoryOwners } from './historyOwners.js';
 import { createHistorySync } from './sync/historySync.js';
@@ -11,6 +12,12 @@ export function createHistoryService(dependencies) {
   const owners = createHistoryOwners(dependencies);
   const sync = createHistorySync({ ...dependencies, owners });
   const scheduler = createSyncScheduler({ ...dependencies, owners, sync });
+  const exporter = createHistoryExporter({ ...dependencies, owners });
+
+  async function load() {
+    await owners.load();
+    await exporter.load();
+  }
 
   function runOperation(operation, ...parameters) {
     return owners.runWithRepository((repository) => operation(repository, ...parameters));
@@ -60,7 +67,7 @@ export function createHistoryService(dependencies) {
 
   return {
     store: owners.store,
-    load: owners.load,
+    load,
     start,
     getVisitedAt,
     hasVisited: (markerId) => getVisitedAt(markerId) !== null,
@@ -78,6 +85,7 @@ export function createHistoryService(dependencies) {
     saveRoutePlan: (plan) => runOperation(operations.saveRoutePlan, plan),
     readRoutePlan: (id) => runOperation(operations.readRoutePlan, id),
     deleteRoutePlan: (id) => runOperation(operations.deleteValue, 'routePlans', id),
+    exportHistory: exporter.exportHistory,
     syncHistory: sync.syncAll,
     clearTripHistory: () => sync.clearScope('history'),
     clearSavedMarkers: () => sync.clearScope('saved'),
