@@ -5,6 +5,8 @@ import { AppText } from '../components/common/AppText.js';
 import { Icon } from '../components/common/Icon.js';
 import { Touchable } from '../components/common/Touchable.js';
 import { StorageFaultBanner } from '../components/feedback/StorageFaultBanner.js';
+import { PlayerBar } from '../components/speech/PlayerBar.js';
+import { TravelBanner } from '../components/travel/TravelBanner.js';
 import { RADII, SPACING } from '../theme/layout.js';
 import { useStyles } from '../theme/ThemeProvider.js';
 import { TABS } from './tabs.js';
@@ -21,6 +23,8 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
       <StorageFaultBanner style={styles.banner} />
+      <TravelBanner />
+      <PlayerBar />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;

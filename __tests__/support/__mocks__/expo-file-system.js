@@ -82,6 +82,11 @@ export class File extends Entry {
     return new Uint8Array(readContent(this.uri));
   }
 
+  open() {
+    const content = readContent(this.uri);
+    return { readBytes: (length) => new Uint8Array(content.subarray(0, length)), close() {} };
+  }
+
   write(content) {
     writeContent(this.uri, Buffer.from(content));
   }
@@ -101,6 +106,8 @@ export class File extends Entry {
     this.uri = destination.uri;
   }
 }
+
+export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   document: new Directory(ROOT_URIS[0]),

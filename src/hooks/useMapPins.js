@@ -1,0 +1,98 @@
+// The Map's pins, what a press on each does, and the list that stands in for them.
+import { useCallback, useMemo, useState } from 'react';
+
+import { getUserMessage } from '../../domain/errors.js';
+import { formatCount } from '../../domain/format.js';
+import { getBoundsCenter, getDistanceM, getEnclosingBounds, isInBounds } from '../../domain/geo.js';
+import { useShowToast } from '../components/feedback/Toast.js';
+import { buildMarkerPin } from '../components/map/AppMap.js';
+import { getClusterPinName } from '../theme/pins.js';
+import { useVisitedIds } from './useHistory.js';
+import { useMarkerFilter } from './useMarkerFilter.js';
+import { useViewportPins } from './useMarkerQueries.js';
+import { useOpenMarker } from './useOpenMarker.js';
+import { useServices } from './useServices.js';
+
+// Pins closer than this overlap even at the closest zoom.
+const SAME_POSITION_RADIUS_M = 15;
+const MAX_LISTED_MARKER_COUNT = 50;
+const EMPTY_VIEWPORT = { markers: [], clusters: [] };
+
+function buildClusterPin({ id, lat, lng, count, bounds }) {
+  return { id, lat, lng, bounds, imageName: getClusterPinName(count), label: formatCount(count, 'marker') };
+}
+
+export function useMapPins({ mapRef, bounds }) {
+  const services = useServices();
+  const openMarker = useOpenMarker();
+  const showToast = useShowToast();
+  const visitedIds = useVisitedIds();
+  const filter = useMarkerFilter();
+  const viewportQuery = useViewportPins(bounds);
+  const { markers, clusters } = viewportQuery.data ?? EMPTY_VIEWPORT;
+  const [list, setList] = useState({ title: '', markers: [], totalCount: 0, isVisible: false });
+
+  const pins = useMemo(
+    () => [
+      ...markers.map((marker) => buildMarkerPin(marker, visitedIds.has(marker.id))),
+      ...clusters.map(buildClusterPin),
+    ],
+    [markers, clusters, visitedIds],
+  );
+  const handlePinPress = useCallback(
+    (pin) => (pin.marker ? openMarker(pin.marker) : mapRef.current.showBounds(pin.bounds)),
+    [mapRef, openMarker],
+  );
+
+  function handleClusterPress(clusteredPins) {
+    const spreadM = Math.max(...clusteredPins.map((pin) => getDistanceM(clusteredPins[0], pin)));
+    if (spreadM > SAME_POSITION_RADIUS_M) {
+      mapRef.current.showBounds(getEnclosingBounds(clusteredPins, spreadM / 4));
+    } else {
+      setList({
+        title: 'At this location',
+        markers: clusteredPins.map((pin) => pin.marker),
+        totalCount: clusteredPins.length,
+        isVisible: true,
+      });
+    }
+  }
+
+  async function listMarkersInView() {
+    const origin = getBoundsCenter(bounds);
+    const isInView = (position) => isInBounds(position, bounds);
+    try {
+      // A cluster holds only a count, so its markers must be read.
+      const candidates =
+        clusters.length === 0
+          ? markers
+          : (await services.markers.getNearestMarkers({ origin, count: MAX_LISTED_MARKER_COUNT, filter }))
+              .markers;
+      const listedMarkers = candidates
+        .filter(isInView)
+        .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second))
+        .slice(0, MAX_LISTED_MARKER_COUNT);
+      const pinnedCount = clusters
+        .filter(isInView)
+        .reduce((sum, { count }) => sum + count, markers.filter(isInView).length);
+      setList({
+        title: 'In view',
+        markers: listedMarkers,
+        totalCount: Math.max(pinnedCount, listedMarkers.length),
+        isVisible: true,
+      });
+    } catch (error) {
+      showToast({ message: getUserMessage(error) });
+    }
+  }
+
+  return {
+    pins,
+    viewportQuery,
+    list,
+    closeList: () => setList({ ...list, isVisible: false }),
+    handlePinPress,
+    handleClusterPress,
+    listMarkersInView,
+  };
+}
