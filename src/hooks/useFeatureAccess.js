@@ -1,9 +1,9 @@
 // Whether the user may use a feature, and the detour through the Paywall or sign-in when not.
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { canUseFeature, isPaidFeature } from '../../domain/access.js';
+import { useOpenModal } from './useOpenModal.js';
 import { useServices } from './useServices.js';
 import { useUser } from './useUser.js';
 
@@ -14,22 +14,6 @@ export function useIsPro() {
 export function useCanUse(feature) {
   const hasHadPro = useStore(useServices().entitlement.store, (state) => state.entitlement !== null);
   return canUseFeature(feature, { user: useUser(), isPro: useIsPro(), hasHadPro });
-}
-
-/** Returns `openModal(routeName, params)`, which resolves when the calling screen has the focus again. */
-export function useOpenModal() {
-  const navigation = useNavigation();
-  return useCallback(
-    (routeName, params) =>
-      new Promise((resolve) => {
-        const unsubscribe = navigation.addListener('focus', () => {
-          unsubscribe();
-          resolve();
-        });
-        navigation.navigate(routeName, params);
-      }),
-    [navigation],
-  );
 }
 
 /**

@@ -10,6 +10,7 @@ import { Screen } from '../common/Screen.js';
 import { PaywallHeader } from './PaywallHeader.js';
 import { ProBenefits } from './ProBenefits.js';
 import { PurchasePanel } from './PurchasePanel.js';
+import { UnverifiedProBanner } from './UnverifiedProBanner.js';
 
 export function Paywall({ feature, isClosable }) {
   const navigation = useNavigation();
@@ -29,6 +30,7 @@ export function Paywall({ feature, isClosable }) {
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.content}>
         <PaywallHeader />
         <View style={styles.body}>
+          <UnverifiedProBanner />
           <ProBenefits feature={feature} />
           <PurchasePanel onNoticeLayout={() => scrollViewRef.current?.scrollToEnd()} />
         </View>
