@@ -26,3 +26,18 @@ export function getSegmentProjection(position, from, to) {
 export function getSegmentDistanceM(position, from, to) {
   return getSegmentProjection(position, from, to).distanceM;
 }
+
+/** The first of `positions`, then one position for every `spacingM` along the line through them. */
+export function resamplePositions(positions, spacingM) {
+  const samples = [positions[0]];
+  let totalLengthM = 0;
+  for (let index = 1; index < positions.length; index += 1) {
+    const [from, to] = [positions[index - 1], positions[index]];
+    const lengthM = getDistanceM(from, to);
+    while (samples.length * spacingM <= totalLengthM + lengthM) {
+      samples.push(interpolatePosition(from, to, (samples.length * spacingM - totalLengthM) / lengthM));
+    }
+    totalLengthM += lengthM;
+  }
+  return samples;
+}

@@ -1,0 +1,49 @@
+// The running trip at the top of Trips.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { formatTime } from '../../../domain/format.js';
+import { formatSessionTitle } from '../../../domain/travel/sessionText.js';
+import { useEndTrip } from '../../hooks/useEndTrip.js';
+import { useActiveSession } from '../../hooks/useTravel.js';
+import { SPACING } from '../../theme/layout.js';
+import { AppText } from '../common/AppText.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { TripStatistics } from './TripStatistics.js';
+
+export function ActiveTripCard() {
+  const navigation = useNavigation();
+  const endTrip = useEndTrip();
+  const session = useActiveSession();
+  if (!session) return null;
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <AppText
+          variant="caption"
+          color="accentText"
+        >{`In progress · Since ${formatTime(session.startedAt)}`}</AppText>
+        <AppText variant="heading" role="heading">
+          {formatSessionTitle(session)}
+        </AppText>
+      </View>
+      <TripStatistics session={session} />
+      <View style={styles.actions}>
+        <Button
+          label="View trip"
+          variant="inverse"
+          onPress={() => navigation.navigate('TripDetail', { sessionId: session.id })}
+          style={styles.action}
+        />
+        <Button label="End trip" variant="outline" onPress={endTrip} style={styles.action} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

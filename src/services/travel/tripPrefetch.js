@@ -1,0 +1,86 @@
+// Downloads the tiles and texts that the active trip will need when the signal is gone.
+import { getDistanceM, getEnclosingBounds } from '../../../domain/geo.js';
+import { getMotion } from '../../../domain/travel/motion.js';
+import { findRangePasses, isAlertEnabled } from '../../../domain/travel/passes.js';
+import {
+  getPrefetchArea,
+  HEADING_BASELINE_M,
+  listPlanRanges,
+  PREFETCH_INTERVAL_M,
+  selectLikelyMarkers,
+  TEXT_RADIUS_M,
+} from '../../../domain/travel/prefetchTargets.js';
+
+// A plan made of stops has straight legs, which the road follows only roughly.
+const PLAN_TILE_RADIUS_M = 25_000;
+const MAX_PLAN_TEXT_COUNT = 300;
+
+/** Each returned function resolves to whether everything arrived, and continues where it stopped. */
+export function createTripPrefetch({ sessions, markers, history, settings }) {
+  let lastPrefetch = null;
+  let planProgress = null;
+
+  const needsText = (marker) =>
+    !history.hasVisited(marker.id) && isAlertEnabled(marker, settings.store.getState());
+
+  function isPrefetchDue(sessionId, position) {
+    return (
+      lastPrefetch?.sessionId !== sessionId ||
+      getDistanceM(lastPrefetch.position, position) >= PREFETCH_INTERVAL_M
+    );
+  }
+
+  async function prefetchSurroundings() {
+    const session = sessions.getActiveSession();
+    const position = session?.tracking.recentFixes.at(-1);
+    if (!position || !isPrefetchDue(session.id, position)) return true;
+    const motion = getMotion(session.tracking.recentFixes, HEADING_BASELINE_M);
+    if (!(await markers.prefetchTiles(getPrefetchArea(position, motion))).isComplete) return false;
+    const nearby = await markers.getMarkersWithin({
+      origin: position,
+      radiusM: TEXT_RADIUS_M,
+      isCacheOnly: true,
+    });
+    const likelyMarkers = selectLikelyMarkers({
+      markers: nearby.markers.filter(needsText),
+      position,
+      motion,
+    });
+    if (!(await markers.prefetchTexts(likelyMarkers)).isComplete) return false;
+    lastPrefetch = { sessionId: session.id, position };
+    return true;
+  }
+
+  async function prefetchPlanRange(progress) {
+    const range = progress.ranges[0];
+    const { alertRadiusM } = settings.store.getState();
+    if (!(await markers.prefetchTiles({ origin: range[0], radiusM: PLAN_TILE_RADIUS_M })).isComplete)
+      return false;
+    const nearby = await markers.getMarkersInBounds(getEnclosingBounds(range, alertRadiusM));
+    const passes = findRangePasses({ markers: nearby.markers.filter(needsText), range, alertRadiusM });
+    const plannedMarkers = [...new Set(passes.map(({ marker }) => marker))].slice(
+      0,
+      progress.remainingTextCount,
+    );
+    if (!(await markers.prefetchTexts(plannedMarkers)).isComplete) return false;
+    progress.remainingTextCount -= plannedMarkers.length;
+    progress.ranges.shift();
+    return true;
+  }
+
+  async function prefetchPlan() {
+    const session = sessions.getActiveSession();
+    if (!session?.tracking.routePlanId) return true;
+    if (planProgress?.sessionId !== session.id) {
+      const routePlan = await history.readRoutePlan(session.tracking.routePlanId);
+      const ranges = routePlan ? listPlanRanges(routePlan) : [];
+      planProgress = { sessionId: session.id, ranges, remainingTextCount: MAX_PLAN_TEXT_COUNT };
+    }
+    while (planProgress.ranges.length > 0 && sessions.getActiveSession()?.id === session.id) {
+      if (!(await prefetchPlanRange(planProgress))) return false;
+    }
+    return true;
+  }
+
+  return { prefetchSurroundings, prefetchPlan };
+}
