@@ -85,7 +85,6 @@ export function createDrafts({ account, storage, storageMonitor, files, photoPic
       recovered: photoPicker.recoverPhotos,
     };
     const errors = [];
-    // Android's fallback picker ignores the limit that it is given.
     for (const uri of (await pickers[source](freeCount)).slice(0, freeCount)) {
       await importPhoto({ ownerId, draftId, uri, source }).catch((error) => errors.push(error));
     }

@@ -62,6 +62,10 @@ export function createPushService(dependencies) {
     return nextCheck;
   }
 
+  async function requestPermissionOnce() {
+    if ((await notifications.getPermission()) === 'undetermined') await notifications.requestPermission();
+  }
+
   function handleQueueChange({ ownerId, items }, previous) {
     // Registering at once stops a check in progress from showing the previous account's messages.
     if (ownerId !== previous.ownerId) pushChannel.registerDevice(ownerId);
@@ -79,5 +83,5 @@ export function createPushService(dependencies) {
   }
 
   pushChannel.onReceive(showMessage);
-  return { store: receipts.store, load: receipts.load, start, checkMessages };
+  return { store: receipts.store, load: receipts.load, start, checkMessages, requestPermissionOnce };
 }
