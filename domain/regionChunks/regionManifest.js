@@ -12,6 +12,10 @@ export function getRegionId(regionName) {
   return regionName.replace(/[^A-Za-z0-9]/g, escapeCharacter);
 }
 
+export function getRegionName(regionId) {
+  return regionId.replace(/-|_(\d+)_/g, (_match, code) => (code ? String.fromCharCode(Number(code)) : ' '));
+}
+
 function createRegionEntry(name) {
   return {
     name,
@@ -53,6 +57,11 @@ export function updateRegionEntries(entries, { previousMarkers, markers, updated
     entriesByName.set(name, { ...entry, bounds, updatedAt });
   }
   return [...entriesByName.values()];
+}
+
+/** Whether a downloaded region is whole and equals its manifest entry, which may be undefined. */
+export function isRegionCurrent(region, entry) {
+  return !region.isDamaged && region.checksum === entry?.checksum;
 }
 
 export function encodeRegionManifest(entries) {

@@ -33,7 +33,7 @@ export function getPayload({ formatVersion, payload }) {
   );
 }
 
-/** Returns `{ active, inactive, regions }`. */
+/** Returns `{ active, inactive, regions }`, or no versions for a document that does not exist (`null`). */
 export function decodeVersions(document) {
-  return JSON.parse(getPayload(document));
+  return document ? JSON.parse(getPayload(document)) : {};
 }

@@ -1,0 +1,113 @@
+// Tiles by manifest entry: from memory, disk, a downloaded region or an outdated copy, or from the server.
+import uniqBy from 'lodash/uniqBy.js';
+import pMemoize from 'p-memoize';
+import QuickLRU from 'quick-lru';
+
+import { AppError } from '../../../domain/errors.js';
+import { isInBounds } from '../../../domain/geo.js';
+import { intersectsBounds } from '../../../domain/tiles/bounds.js';
+import { getTilePath } from '../../../domain/tiles/documents.js';
+import { countMarkers } from '../../../domain/tiles/manifestCodec.js';
+import { decodeTile } from '../../../domain/tiles/tileCodec.js';
+import { isInTile, listKeyPrefixes } from '../../../domain/tiles/tileKeys.js';
+import { createFileBackend, createPersistentCache } from './persistentCache.js';
+
+export const MAX_STORED_TILE_COUNT = 600;
+const MAX_DECODED_TILE_COUNT = 100;
+
+export function createTileCache({ manifests, regions, cacheFiles }) {
+  const storedTiles = createPersistentCache({
+    backend: createFileBackend(cacheFiles, 'tiles'),
+    maxCount: MAX_STORED_TILE_COUNT,
+  });
+  const decodedTiles = new QuickLRU({ maxSize: MAX_DECODED_TILE_COUNT });
+  const regionTiles = new QuickLRU({ maxSize: MAX_DECODED_TILE_COUNT });
+
+  /** Resolves to `{ version, summaries }`, or to null when the tile is absent or unreadable. */
+  async function readStoredTile(tileKey) {
+    if (decodedTiles.has(tileKey)) return decodedTiles.get(tileKey);
+    const document = await storedTiles.readValue(tileKey);
+    try {
+      // A download that finished during the read is newer than the file was.
+      const tile = decodedTiles.get(tileKey) ?? {
+        version: document.version,
+        summaries: decodeTile(document),
+      };
+      decodedTiles.set(tileKey, tile);
+      return tile;
+    } catch {
+      return null;
+    }
+  }
+
+  /** The stored tile with this key, or else the one that it was split from. */
+  async function findStoredTile(tileKey) {
+    await storedTiles.loadKeys();
+    const storedKey = listKeyPrefixes(tileKey).findLast(
+      (key) => decodedTiles.has(key) || storedTiles.hasKey(key),
+    );
+    return storedKey ? readStoredTile(storedKey) : null;
+  }
+
+  /** The part of a tile that downloaded regions hold. */
+  async function readRegionTile({ key, version, bounds }) {
+    const chunks = regions.listChunks().filter((chunk) => intersectsBounds(chunk.bounds, bounds));
+    if (chunks.length === 0) return [];
+    const cacheKey = [key, version, ...chunks.map(({ name }) => name)].join();
+    if (regionTiles.has(cacheKey)) return regionTiles.get(cacheKey);
+    const lists = await Promise.all(chunks.map(regions.readSummaries));
+    const isMember = (summary) => isInBounds(summary, bounds) && isInTile(summary, key);
+    const summaries = lists.flatMap((list) => list?.filter(isMember) ?? []);
+    if (!lists.includes(null)) regionTiles.set(cacheKey, summaries);
+    return summaries;
+  }
+
+  /**
+   * Resolves to `{ summaries, isCurrent, isComplete }` without the network. An outdated tile is complete but
+   * not current. A tile that only partly lies in downloaded regions is neither.
+   */
+  async function readLocalTile(entry) {
+    const storedTile = decodedTiles.get(entry.key) ?? (await findStoredTile(entry.key));
+    if (storedTile?.version === entry.version) {
+      return { summaries: storedTile.summaries, isCurrent: true, isComplete: true };
+    }
+    const regionSummaries = await readRegionTile(entry);
+    if (!storedTile && regionSummaries.length === 0)
+      return { summaries: [], isCurrent: false, isComplete: false };
+
+    const currentNames = await regions.getCurrentRegionNames();
+    const isInCurrentRegion = ({ region }) => currentNames.has(region);
+    const outdatedSummaries = (storedTile?.summaries ?? []).filter(
+      (summary) => !isInCurrentRegion(summary) && isInTile(summary, entry.key),
+    );
+    const summaries = uniqBy([...outdatedSummaries, ...regionSummaries], 'id');
+    return {
+      summaries,
+      isCurrent: summaries.length === countMarkers(entry) && summaries.every(isInCurrentRegion),
+      isComplete: storedTile !== null || summaries.length >= countMarkers(entry),
+    };
+  }
+
+  async function downloadTile({ key, version }) {
+    const document = await manifests.readDocument(getTilePath(key));
+    if (!document) {
+      await manifests.refreshManifests();
+      throw new AppError('unavailable', `Tile ${key} was split or emptied after the manifest was read`);
+    }
+    const summaries = decodeTile(document);
+    // A tile that is newer than the manifest counts as current until the manifest is too.
+    decodedTiles.set(key, { version, summaries });
+    if (document.version !== version) manifests.refreshManifests();
+    await storedTiles.writeValue(key, document);
+    return summaries;
+  }
+
+  return {
+    readLocalTile,
+    /** Resolves to the summaries. Concurrent calls for one tile share one read. */
+    fetchTile: pMemoize(downloadTile, {
+      cache: false,
+      cacheKey: ([{ key, version }]) => `${key}/${version}`,
+    }),
+  };
+}
