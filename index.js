@@ -8,6 +8,8 @@ import { version } from './package.json';
 import { createBackendAdapters } from './src/adapters/createBackendAdapters.js';
 import { createDeviceAdapters } from './src/adapters/createDeviceAdapters.js';
 import { initializeFirebase } from './src/adapters/firebase/initializeFirebase.js';
+import { defineLocationTask } from './src/adapters/locationTask.js';
+import { definePushTask } from './src/adapters/pushTask.js';
 import { createServices } from './src/services/createServices.js';
 
 const firebase = initializeFirebase({
@@ -25,4 +27,6 @@ const services = createServices({
   config: { version, supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL },
 });
 
+defineLocationTask(services);
+definePushTask(services);
 registerRootComponent(() => <App services={services} />);

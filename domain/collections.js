@@ -10,3 +10,9 @@ export function groupBy(items, getKey) {
   }
   return groups;
 }
+
+/** About `count` evenly spaced items, always with the first and the last. */
+export function sampleEvenly(items, count) {
+  const stride = Math.ceil(items.length / count);
+  return items.filter((_, index) => index % stride === 0 || index === items.length - 1);
+}

@@ -4,6 +4,7 @@
 export const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+const FRAMING_MARGIN_RATIO = 0.14;
 
 /** Haversine distance. */
 export function getDistanceM(from, to) {
@@ -82,4 +83,14 @@ export function getEnclosingBounds(positions, marginM = 0) {
     east: isWorldWide ? 180 : wrapDegrees(referenceLng + eastOffset + lngMargin),
     west: isWorldWide ? -180 : wrapDegrees(referenceLng + westOffset - lngMargin),
   };
+}
+
+export function getDiagonalM({ north, south, east, west }) {
+  return getDistanceM({ lat: south, lng: west }, { lat: north, lng: east });
+}
+
+/** Bounds that show `positions` on a map with room around them. */
+export function getFramingBounds(positions, minMarginM = 150) {
+  const marginM = getDiagonalM(getEnclosingBounds(positions)) * FRAMING_MARGIN_RATIO;
+  return getEnclosingBounds(positions, Math.max(minMarginM, marginM));
 }

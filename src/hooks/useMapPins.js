@@ -3,7 +3,14 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { getUserMessage } from '../../domain/errors.js';
 import { formatCount } from '../../domain/format.js';
-import { getBoundsCenter, getDistanceM, getEnclosingBounds, isInBounds } from '../../domain/geo.js';
+import {
+  getBoundsCenter,
+  getDiagonalM,
+  getDistanceM,
+  getEnclosingBounds,
+  getFramingBounds,
+  isInBounds,
+} from '../../domain/geo.js';
 import { useShowToast } from '../components/feedback/Toast.js';
 import { buildMarkerPin } from '../components/map/AppMap.js';
 import { getClusterPinName } from '../theme/pins.js';
@@ -14,12 +21,16 @@ import { useOpenMarker } from './useOpenMarker.js';
 import { useServices } from './useServices.js';
 
 // Pins closer than this overlap even at the closest zoom.
-const SAME_POSITION_RADIUS_M = 15;
+const SAME_POSITION_DISTANCE_M = 15;
 const MAX_LISTED_MARKER_COUNT = 50;
 const EMPTY_VIEWPORT = { markers: [], clusters: [] };
 
 function buildClusterPin({ id, lat, lng, count, bounds }) {
   return { id, lat, lng, bounds, imageName: getClusterPinName(count), label: formatCount(count, 'marker') };
+}
+
+function buildSamePositionList(markers) {
+  return { title: 'At this location', markers, totalCount: markers.length, isVisible: true };
 }
 
 export function useMapPins({ mapRef, bounds }) {
@@ -39,23 +50,26 @@ export function useMapPins({ mapRef, bounds }) {
     ],
     [markers, clusters, visitedIds],
   );
+
   const handlePinPress = useCallback(
-    (pin) => (pin.marker ? openMarker(pin.marker) : mapRef.current.showBounds(pin.bounds)),
-    [mapRef, openMarker],
+    async ({ marker, bounds: clusterBounds }) => {
+      if (marker) openMarker(marker);
+      else if (getDiagonalM(clusterBounds) > SAME_POSITION_DISTANCE_M)
+        mapRef.current.showBounds(clusterBounds);
+      else
+        setList(
+          buildSamePositionList(
+            (await services.markers.getMarkersInBounds(clusterBounds, { filter })).markers,
+          ),
+        );
+    },
+    [filter, mapRef, openMarker, services],
   );
 
   function handleClusterPress(clusteredPins) {
-    const spreadM = Math.max(...clusteredPins.map((pin) => getDistanceM(clusteredPins[0], pin)));
-    if (spreadM > SAME_POSITION_RADIUS_M) {
-      mapRef.current.showBounds(getEnclosingBounds(clusteredPins, spreadM / 4));
-    } else {
-      setList({
-        title: 'At this location',
-        markers: clusteredPins.map((pin) => pin.marker),
-        totalCount: clusteredPins.length,
-        isVisible: true,
-      });
-    }
+    const canSeparate = getDiagonalM(getEnclosingBounds(clusteredPins)) > SAME_POSITION_DISTANCE_M;
+    if (canSeparate) mapRef.current.showBounds(getFramingBounds(clusteredPins, 0));
+    else setList(buildSamePositionList(clusteredPins.map((pin) => pin.marker)));
   }
 
   async function listMarkersInView() {

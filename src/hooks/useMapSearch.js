@@ -6,7 +6,7 @@ import { getBoundsCenter } from '../../domain/geo.js';
 import { isSearchableQuery } from '../../domain/search.js';
 import { useMarkerSearch } from './useMarkerQueries.js';
 
-const TYPING_DELAY_MS = 250;
+export const TYPING_DELAY_MS = 250;
 
 export function useMapSearch({ userPosition, bounds }) {
   // The origin is taken at each keystroke, so results do not reload at every fix while driving.
