@@ -1,1 +1,4 @@
-export const offlineRoutes = { screens: {}, modals: {} };
+// The screens for downloaded regions.
+import { OfflineDataScreen } from '../../screens/OfflineDataScreen.js';
+
+export const offlineRoutes = { screens: { OfflineData: OfflineDataScreen }, modals: {} };

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { getCatalogPage, mergeCatalogPages } from '../../../domain/catalog.js';
 import { createSearchIndex, MAX_SEARCH_RESULT_COUNT, searchMarkers } from '../../../domain/search.js';
 import { findNearestMarkers } from '../../../domain/tiles/nearest.js';
-import { createTimeSlicer } from './timeSlicer.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 
 // The number of matches in a chunk is unknown before it is searched. This value searches five at a time.
 const ESTIMATED_CHUNK_MATCH_COUNT = MAX_SEARCH_RESULT_COUNT / 5;

@@ -2,9 +2,9 @@
 import pLimit from 'p-limit';
 
 import { AppError, isUnavailableError } from '../../../domain/errors.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 import { OUTDATED_ANSWER_DELAY_MS, PARTIAL_ANSWER_DELAY_MS, waitAtMost } from './responseTimes.js';
 import { createTileCache } from './tileCache.js';
-import { createTimeSlicer } from './timeSlicer.js';
 
 const MAX_CONCURRENT_READ_COUNT = 6;
 
