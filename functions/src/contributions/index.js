@@ -29,7 +29,7 @@ const PHOTO_RUNTIME_OPTIONS = { memory: '1GiB', concurrency: 4, timeoutSeconds: 
 const userIdSchema = z.string().regex(/^[\w-]{1,128}$/);
 
 /** `ownerId` names the account that queued the request, which a sign-in may have replaced since. */
-function defineMemberCallable(dependencies, useCase, schema, options) {
+function defineMemberCallable(dependencies, runUseCase, schema, options) {
   return defineCallable({
     ...options,
     firestore: dependencies.firestore,
@@ -38,18 +38,18 @@ function defineMemberCallable(dependencies, useCase, schema, options) {
     handler({ ownerId, ...input }, { caller }) {
       if (ownerId && ownerId !== caller.uid)
         throw new AppError('unauthenticated', 'ownerId must be the id of the caller');
-      return useCase(dependencies, { ...input, userId: caller.uid });
+      return runUseCase(dependencies, { ...input, userId: caller.uid });
     },
   });
 }
 
-function defineModeratorCallable(dependencies, useCase, schema, options) {
+function defineModeratorCallable(dependencies, runUseCase, schema, options) {
   return defineCallable({
     ...options,
     firestore: dependencies.firestore,
     access: 'moderator',
     schema,
-    handler: (input, { caller }) => useCase(dependencies, { ...input, moderatorId: caller.uid }),
+    handler: (input, { caller }) => runUseCase(dependencies, { ...input, moderatorId: caller.uid }),
   });
 }
 
