@@ -120,6 +120,7 @@ export async function createMemoryBackend(initialMarkers = []) {
     documents,
     usage,
     resetUsage: () => Object.assign(usage, { readCount: 0, byteCount: 0, paths: [] }),
+    readDocument,
     listMarkers,
     writeMarkers,
     importMarkers,
