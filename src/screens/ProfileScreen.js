@@ -13,6 +13,7 @@ import { SectionHeader } from '../components/common/SectionHeader.js';
 import { ContributionRows } from '../components/contribution/ContributionRows.js';
 import { ProfileStatistics } from '../components/history/ProfileStatistics.js';
 import { RegionProgressPreview } from '../components/history/RegionProgressPreview.js';
+import { OfflineDataRow } from '../components/offline/OfflineDataRow.js';
 import { useCanUse } from '../hooks/useFeatureAccess.js';
 import { useSavedMarkers } from '../hooks/useHistory.js';
 import { useUser } from '../hooks/useUser.js';
@@ -39,6 +40,7 @@ export function ProfileScreen({ navigation }) {
           subtitle={canSave ? formatCount(savedMarkerCount, 'marker') : 'Keep markers for later with Pro'}
           onPress={() => navigation.navigate('Saved')}
         />
+        <OfflineDataRow />
         <ListRow
           icon="folder-open-outline"
           title="Manage data"

@@ -1,16 +1,9 @@
 // Deletes an account and everything that holds its id. Every step can be repeated, and the Auth account
 // goes last, so that an interrupted deletion can always be finished.
+import { SYNCED_COLLECTION_NAMES } from '../../../domain/history/records.js';
 import { deleteUserContributions } from '../contributions/deleteUserContributions.js';
 
-const OWNED_COLLECTIONS = [
-  'visits',
-  'sessions',
-  'manualVisits',
-  'savedMarkers',
-  'subscriptions',
-  'proGrants',
-  'entitlements',
-];
+const OWNED_COLLECTIONS = [...SYNCED_COLLECTION_NAMES, 'subscriptions', 'proGrants', 'entitlements'];
 const PAGE_SIZE = 500;
 
 function ignoreMissingUser(error) {
