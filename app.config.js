@@ -18,8 +18,11 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     config: { usesNonExemptEncryption: false },
-    // Hands-free reading continues with the screen off.
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      // Hands-free reading continues with the screen off.
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_IDENTIFIER,

@@ -1,6 +1,6 @@
 // Builds a route plan from stops picked among cities and markers.
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getUserMessage } from '../../domain/errors.js';
 import { getBoundsCenter } from '../../domain/geo.js';
@@ -9,7 +9,6 @@ import { isSearchableQuery } from '../../domain/search.js';
 import { Button } from '../components/common/Button.js';
 import { Screen } from '../components/common/Screen.js';
 import { Banner } from '../components/feedback/Banner.js';
-import { useConfirmation } from '../components/feedback/ConfirmDialog.js';
 import { StateMessage } from '../components/feedback/StateMessage.js';
 import { FieldError } from '../components/form/FieldError.js';
 import { FormBody } from '../components/form/FormBody.js';
@@ -17,7 +16,7 @@ import { SearchField } from '../components/form/SearchField.js';
 import { StopList } from '../components/routePlan/StopList.js';
 import { StopSearchResults } from '../components/routePlan/StopSearchResults.js';
 import { StraightLineNotice } from '../components/routePlan/StraightLineNotice.js';
-import { useBackPress } from '../hooks/useBackPress.js';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
 import { CONTINENT_BOUNDS } from '../hooks/useMapCamera.js';
 import { usePosition } from '../hooks/usePosition.js';
 import { useServices } from '../hooks/useServices.js';
@@ -50,30 +49,25 @@ function ChosenStops({ stops, userPosition, onChange }) {
 export function RouteStopsScreen({ navigation }) {
   const { routePlans } = useServices();
   const userPosition = usePosition();
-  const requestConfirmation = useConfirmation();
   const [stops, setStops] = useState([]);
   const [searchText, setSearchText] = useState('');
   const { lat, lng } = stops.at(-1) ?? userPosition ?? getBoundsCenter(CONTINENT_BOUNDS);
   const hasEnoughStops = stops.length >= MIN_STOP_COUNT;
-  const creation = useMutation({
-    mutationFn: () => routePlans.createStopsPlan(stops),
-    onSuccess: (plan) => navigation.replace('RoutePlanDetail', { planId: plan.id }),
+  const creation = useMutation({ mutationFn: () => routePlans.createStopsPlan(stops) });
+  const planId = creation.data?.id;
+
+  useDiscardConfirmation(stops.length > 0 && !planId, {
+    title: 'Discard this plan?',
+    message: 'The stops you picked won’t be saved.',
   });
+  useEffect(() => {
+    if (planId) navigation.replace('RoutePlanDetail', { planId });
+  }, [navigation, planId]);
 
   function addStop(stop) {
     setStops([...stops, stop]);
     setSearchText('');
   }
-
-  async function closeScreen() {
-    const question = {
-      title: 'Discard this plan?',
-      message: 'The stops you picked won’t be saved.',
-      confirmLabel: 'Discard',
-    };
-    if (stops.length === 0 || (await requestConfirmation(question))) navigation.goBack();
-  }
-  useBackPress(stops.length > 0, closeScreen);
 
   const footer = (
     <>
@@ -87,7 +81,7 @@ export function RouteStopsScreen({ navigation }) {
     </>
   );
   return (
-    <Screen title="Pick stops" isModal onBack={closeScreen}>
+    <Screen title="Pick stops" isModal>
       <FormBody footer={footer}>
         {stops.length < MAX_STOP_COUNT ? (
           <SearchField label="Add a city or marker" value={searchText} onChangeText={setSearchText} />

@@ -30,7 +30,7 @@ export const MarkerRow = memo(function MarkerRow({
       <Touchable onPress={() => onPress(marker)} style={styles.content}>
         <CategoryImage marker={marker} size={leading ? 52 : 60} />
         <View style={styles.text}>
-          <AppText variant="title" numberOfLines={3}>
+          <AppText testID="marker-title" variant="title" numberOfLines={3}>
             {marker.title}
           </AppText>
           <View style={styles.details}>
