@@ -17,7 +17,6 @@ const TEXT_COUNT = 30;
 const HEADING_SPREAD_DEGREES = 30;
 
 const PLAN_FIX_SPACING_M = 250;
-const PLAN_RANGE_FIX_COUNT = 40;
 
 export function getPrefetchArea(position, motion) {
   return { origin: motion ? getPositionAhead(motion, AREA_LEAD_M) : position, radiusM: AREA_RADIUS_M };
@@ -38,13 +37,9 @@ export function selectLikelyMarkers({ markers, position, motion }) {
   return ranking.getMarkers();
 }
 
-/** The fixes that driving a RoutePlan would produce, as ranges of about 10 km. */
-export function listPlanRanges({ routeSegments }) {
-  return routeSegments.flatMap((encodedSegment) => {
-    const positions = resamplePositions(decodeSegment(encodedSegment), PLAN_FIX_SPACING_M);
-    const fixes = positions.map((position) => ({ ...position, accuracyM: 0 }));
-    return Array.from({ length: Math.ceil(fixes.length / PLAN_RANGE_FIX_COUNT) }, (_, index) =>
-      fixes.slice(index * PLAN_RANGE_FIX_COUNT, (index + 1) * PLAN_RANGE_FIX_COUNT + 1),
-    );
-  });
+/** The fixes that driving one segment of a RoutePlan would produce. */
+export function buildPlannedRange(encodedSegment) {
+  const positions = decodeSegment(encodedSegment);
+  const samples = [...resamplePositions(positions, PLAN_FIX_SPACING_M), positions.at(-1)];
+  return samples.map((position) => ({ ...position, accuracyM: 0 }));
 }

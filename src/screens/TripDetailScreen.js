@@ -1,5 +1,5 @@
 // One trip: its route on a map, its figures and its markers, with Share and Delete.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getUserMessage } from '../../domain/errors.js';
 import { buildSessionShareMessage, formatSessionTitle } from '../../domain/travel/sessionText.js';
@@ -11,6 +11,7 @@ import { ErrorState } from '../components/feedback/ErrorState.js';
 import { ListSkeleton, SkeletonBlock } from '../components/feedback/Skeleton.js';
 import { StateMessage } from '../components/feedback/StateMessage.js';
 import { useShowToast } from '../components/feedback/Toast.js';
+import { useRouteMapHeight } from '../components/map/RouteMap.js';
 import { PassedMarkerList } from '../components/travel/PassedMarkerList.js';
 import { TripMap } from '../components/travel/TripMap.js';
 import { useOpenTab } from '../hooks/useOpenTab.js';
@@ -19,13 +20,11 @@ import { useSetting } from '../hooks/useSettings.js';
 import { useTravelSession } from '../hooks/useTravel.js';
 import { SPACING } from '../theme/layout.js';
 
-const MAP_HEIGHT_RATIO = 0.36;
-
-function TripSkeleton({ mapHeight }) {
+function TripSkeleton() {
   return (
     <Screen isFullBleed>
       <FloatingHeader />
-      <SkeletonBlock height={mapHeight} borderRadius={0} />
+      <SkeletonBlock height={useRouteMapHeight()} borderRadius={0} />
       <ScreenBody contentStyle={styles.skeleton}>
         <SkeletonBlock width="70%" height={30} />
         <SkeletonBlock height={64} />
@@ -63,7 +62,6 @@ export function TripDetailScreen({ navigation, route }) {
   const units = useSetting('units');
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const showError = (failure) => showToast({ message: getUserMessage(failure) });
 
   function shareTrip() {
@@ -82,20 +80,18 @@ export function TripDetailScreen({ navigation, route }) {
     history.deleteSession(session.id).then(() => showToast({ message: 'Trip deleted' }), showError);
   }
 
-  if (!session && isPending) return <TripSkeleton mapHeight={mapHeight} />;
+  if (!session && isPending) return <TripSkeleton />;
   if (!session) return <TripUnavailable error={error} onRetry={refetch} />;
   return (
-    <Screen isFullBleed>
+    <Screen key={session.id} isFullBleed>
       <FloatingHeader>
         {session.endedAt !== null && (
           <IconButton icon="trash-outline" label="Delete trip" variant="overlay" onPress={deleteTrip} />
         )}
         <IconButton icon="share-outline" label="Share trip" variant="overlay" onPress={shareTrip} />
       </FloatingHeader>
-      <View style={{ height: mapHeight }}>
-        <TripMap key={session.id} session={session} />
-      </View>
-      <PassedMarkerList key={session.id} session={session} />
+      <TripMap session={session} />
+      <PassedMarkerList session={session} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ const createState = () => ({
   promptCounts: { foreground: 0, background: 0 },
   isApproximate: false,
   isServiceEnabled: true,
+  isReceiverSilent: false,
   location: null,
   watchers: new Set(),
   task: null,
@@ -57,6 +58,7 @@ export async function getLastKnownPositionAsync() {
 
 export async function getCurrentPositionAsync() {
   assertAvailable();
+  if (state.isReceiverSilent) await new Promise(() => {});
   if (!state.location) throw new Error('Current location is unavailable');
   return state.location;
 }
@@ -95,6 +97,10 @@ export const mockControls = {
   setServiceEnabled(isEnabled) {
     state.isServiceEnabled = isEnabled;
   },
+  /** Leaves requests for the current position pending. */
+  setReceiverSilent(isSilent) {
+    state.isReceiverSilent = isSilent;
+  },
   /** Sets the answer to position requests; null means no fix. */
   setPosition(position) {
     state.location = position && toLocation(position);
@@ -110,6 +116,8 @@ export const mockControls = {
     }
   },
   getPromptCount: (scope) => state.promptCounts[scope],
+  /** The watchers end with the process. A registered task does not. */
+  removeWatchers: () => state.watchers.clear(),
   getWatcherCount: () => state.watchers.size,
   getTask: () => state.task,
   reset() {

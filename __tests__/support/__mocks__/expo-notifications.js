@@ -7,6 +7,7 @@ const createState = () => ({
   permission: 'granted',
   promptResult: 'granted',
   handler: null,
+  scheduleLagMs: 0,
   channelIds: new Set(),
   pending: new Map(),
   delivered: [],
@@ -57,7 +58,8 @@ export async function scheduleNotificationAsync(request) {
   if (!type && !channelId) throw new TypeError('trigger must contain type or channelId');
   if (type && seconds < 1) throw new RangeError(`trigger.seconds must be at least 1, received ${seconds}`);
   deliverDueNotifications();
-  state.pending.set(request.identifier, { date: Date.now() + seconds * 1000, request });
+  const delayMs = type ? seconds * 1000 + state.scheduleLagMs : 0;
+  state.pending.set(request.identifier, { date: Date.now() + delayMs, request });
   deliverDueNotifications();
   return request.identifier;
 }
@@ -88,6 +90,10 @@ export const mockControls = {
   /** `status` is `undetermined`, `granted` (the default), `denied` or `blocked`. */
   setPermission(status, { promptResult = 'granted' } = {}) {
     Object.assign(state, { permission: status, promptResult });
+  },
+  /** Delays scheduled notifications, as Android does without the exact-alarm permission. */
+  setScheduleLagMs(lagMs) {
+    state.scheduleLagMs = lagMs;
   },
   /** Returns `[{ id, title, body, url, channel, deliveredAt }]`, oldest first. */
   getDelivered() {

@@ -3,9 +3,9 @@ import { getDistanceM, getEnclosingBounds } from '../../../domain/geo.js';
 import { getMotion } from '../../../domain/travel/motion.js';
 import { findRangePasses, isAlertEnabled } from '../../../domain/travel/passes.js';
 import {
+  buildPlannedRange,
   getPrefetchArea,
   HEADING_BASELINE_M,
-  listPlanRanges,
   PREFETCH_INTERVAL_M,
   selectLikelyMarkers,
   TEXT_RADIUS_M,
@@ -51,8 +51,8 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     return true;
   }
 
-  async function prefetchPlanRange(progress) {
-    const range = progress.ranges[0];
+  async function prefetchPlanSegment(progress) {
+    const range = buildPlannedRange(progress.segments[0]);
     const { alertRadiusM } = settings.store.getState();
     if (!(await markers.prefetchTiles({ origin: range[0], radiusM: PLAN_TILE_RADIUS_M })).isComplete)
       return false;
@@ -64,7 +64,7 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     );
     if (!(await markers.prefetchTexts(plannedMarkers)).isComplete) return false;
     progress.remainingTextCount -= plannedMarkers.length;
-    progress.ranges.shift();
+    progress.segments.shift();
     return true;
   }
 
@@ -73,11 +73,11 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     if (!session?.tracking.routePlanId) return true;
     if (planProgress?.sessionId !== session.id) {
       const routePlan = await history.readRoutePlan(session.tracking.routePlanId);
-      const ranges = routePlan ? listPlanRanges(routePlan) : [];
-      planProgress = { sessionId: session.id, ranges, remainingTextCount: MAX_PLAN_TEXT_COUNT };
+      const segments = [...(routePlan?.routeSegments ?? [])];
+      planProgress = { sessionId: session.id, segments, remainingTextCount: MAX_PLAN_TEXT_COUNT };
     }
-    while (planProgress.ranges.length > 0 && sessions.getActiveSession()?.id === session.id) {
-      if (!(await prefetchPlanRange(planProgress))) return false;
+    while (planProgress.segments.length > 0 && sessions.getActiveSession()?.id === session.id) {
+      if (!(await prefetchPlanSegment(planProgress))) return false;
     }
     return true;
   }
