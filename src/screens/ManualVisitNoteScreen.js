@@ -1,6 +1,5 @@
 // Edits the private note of a ManualVisit.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,31 +11,26 @@ import { Button } from '../components/common/Button.js';
 import { Headline } from '../components/common/Headline.js';
 import { Screen } from '../components/common/Screen.js';
 import { Banner } from '../components/feedback/Banner.js';
-import { useConfirmation } from '../components/feedback/ConfirmDialog.js';
 import { FormBody } from '../components/form/FormBody.js';
 import { FormTextField } from '../components/form/TextField.js';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
 import { useServices } from '../hooks/useServices.js';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
   message: 'What you typed hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep writing',
 };
 
 export function ManualVisitNoteScreen({ navigation, route }) {
   const { manualVisit } = route.params;
   const { history } = useServices();
-  const requestConfirmation = useConfirmation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { note: manualVisit.note },
   });
   const save = useMutation({ mutationFn: ({ note }) => history.addManualVisit({ ...manualVisit, note }) });
 
-  usePreventRemove(formState.isDirty && !save.isSuccess, async ({ data }) => {
-    if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(formState.isDirty && !save.isSuccess, DISCARD_CONFIRMATION);
 
   useEffect(() => {
     if (save.isSuccess) navigation.goBack();

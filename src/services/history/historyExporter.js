@@ -2,20 +2,17 @@
 import { AppError } from '../../../domain/errors.js';
 import { EXPORT_FORMATS } from '../../../domain/exports/exportFormats.js';
 import { formatDate } from '../../../domain/format.js';
-import { yieldToEventLoop } from '../yieldToEventLoop.js';
+import { createTimeSlicer } from '../timeSlicer.js';
 import { readRoutePlan, readSession } from './historyOperations.js';
 
 const EXPORT_DIRECTORY = 'exports';
-const MAX_BLOCK_DURATION_MS = 20;
 
 async function joinTextParts(textParts) {
   const collectedParts = [];
-  let blockStartedAt = Date.now();
+  const yieldIfDue = createTimeSlicer();
   for (const textPart of textParts) {
     collectedParts.push(textPart);
-    if (Date.now() - blockStartedAt < MAX_BLOCK_DURATION_MS) continue;
-    await yieldToEventLoop();
-    blockStartedAt = Date.now();
+    await yieldIfDue();
   }
   return collectedParts.join('');
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import { createHistoryRepository } from './historyRepository.js';
 import { createHistoryStore } from './historyStore.js';
-import { mergeVisitorHistory } from './visitorMerge.js';
+import { copyVisitorHistory, removeVisitorHistory } from './visitorMerge.js';
 
 export const VISITOR_ID = 'visitor';
 
@@ -49,18 +49,27 @@ export function createHistoryOwners({ account, files, storageMonitor }) {
     );
   }
 
+  function completeSwitch(repository) {
+    if (repository.ownerId !== getOwnerId()) return;
+    showRepository(repository);
+    store.setState({ isLoading: false });
+  }
+
+  /** A merge that fails leaves the visitor's files, and is repeated at the next launch. */
+  async function switchToAccount(repository) {
+    try {
+      await copyVisitorHistory(visitorRepository, repository).finally(() => completeSwitch(repository));
+      await removeVisitorHistory(visitorRepository);
+    } catch (error) {
+      storageMonitor.reportWriteError(error);
+    }
+  }
+
   function switchOwner() {
     // The previous account's data leaves the screen at once. A visitor's stays until it is merged.
     store.setState({ isLoading: true, syncStatus: 'idle' });
     showRepository(visitorRepository);
-    return runWithRepository(async (repository) => {
-      if (repository !== visitorRepository) {
-        await mergeVisitorHistory(visitorRepository, repository).catch(storageMonitor.reportWriteError);
-      }
-      if (repository.ownerId !== getOwnerId()) return;
-      showRepository(repository);
-      store.setState({ isLoading: false });
-    });
+    return runWithRepository(getOwnerId() === VISITOR_ID ? completeSwitch : switchToAccount);
   }
 
   async function load() {

@@ -50,20 +50,23 @@ export function createHistoryRepository({ files, storageMonitor, ownerId, onChan
   }
 
   /** Stores the user's changes, `[{ id, value }]`, as pending records. A null value deletes. */
-  function changeValues(collectionName, changes) {
+  async function changeValues(collectionName, changes) {
     const collection = collections[collectionName];
     const context = { lastClearedAt: getLastClearedAt(collectionName), nowMs: Date.now() };
-    return collection.putRecords(
+    await collection.putRecords(
       changes.map(({ id, value }) =>
         buildChangedRecord({ id, value, previousRecord: collection.getRecord(id), ...context }),
       ),
     );
+    await flushWrites();
   }
 
   /** Removes records and their detail files, and leaves no tombstone. */
   async function purgeRecords(collectionName, ids) {
+    if (collectionName in details) {
+      for (const id of ids) await details[collectionName].removeDetail(id);
+    }
     await collections[collectionName].removeRecords(ids);
-    for (const id of ids) await details[collectionName]?.removeDetail(id);
   }
 
   /** Retries the writes that failed earlier. */

@@ -1,4 +1,4 @@
-// Moves the visitor's history into an account. It copies before it removes, so it is safe to interrupt and repeat.
+// The two steps that move the visitor's history into an account. Each is safe to interrupt and repeat.
 import { mergeVisitorValue } from '../../../domain/history/merge.js';
 
 async function copyCollection(name, visitorRepository, accountRepository) {
@@ -18,9 +18,14 @@ async function copyCollection(name, visitorRepository, accountRepository) {
   await accountRepository.changeValues(name, changes);
 }
 
-export async function mergeVisitorHistory(visitorRepository, accountRepository) {
-  for (const [name, collection] of Object.entries(visitorRepository.collections)) {
+export async function copyVisitorHistory(visitorRepository, accountRepository) {
+  for (const name of Object.keys(visitorRepository.collections)) {
     await copyCollection(name, visitorRepository, accountRepository);
+  }
+}
+
+export async function removeVisitorHistory(visitorRepository) {
+  for (const [name, collection] of Object.entries(visitorRepository.collections)) {
     const ids = collection.getRecords().map(({ id }) => id);
     await visitorRepository.purgeRecords(name, ids);
   }

@@ -1,43 +1,14 @@
-// Clears trip history or saved markers on the server, and applies any device's clear to this one.
+// Clears trip history or saved markers on the server, and learns of the clears of other devices.
 import { AppError } from '../../../../domain/errors.js';
-import { CLEAR_SCOPES, isPending, isRemovedByClear } from '../../../../domain/history/records.js';
-import { isSessionActive } from '../../../../domain/history/summaries.js';
+import { CLEAR_SCOPES, isPending } from '../../../../domain/history/records.js';
+import { applyClear } from './applyClear.js';
 
-const CLEAR_TIMEOUT_MS = 60_000;
+const CLEAR_OPTIONS = { timeoutMs: 60_000 };
 
-/** A cleared session leaves a local tombstone, so that a late `saveSession` does not restore it. */
-async function removeSessions(repository, records, clearedAt) {
-  const endedRecords = records.filter(({ value }) => !isSessionActive(value));
-  for (const { id } of endedRecords) await repository.details.sessions.removeDetail(id);
-  await repository.collections.sessions.putRecords(
-    endedRecords.map((record) => ({
-      ...record,
-      value: null,
-      syncedRevision: record.revision,
-      lastClearedAt: clearedAt,
-    })),
+function getPendingRecords(repository, scopeName) {
+  return CLEAR_SCOPES[scopeName].collectionNames.flatMap((name) =>
+    repository.collections[name].getRecords().filter(isPending),
   );
-}
-
-/** Stores `clear.clearedAt` last, so that the next sync repeats an interrupted call. */
-async function applyClear(repository, scopeName, clear) {
-  const { collectionNames } = CLEAR_SCOPES[scopeName];
-  for (const name of collectionNames) {
-    const records = repository.collections[name]
-      .getRecords()
-      .filter((record) => isRemovedByClear(record, clear));
-    if (name === 'sessions') await removeSessions(repository, records, clear.clearedAt);
-    else
-      await repository.purgeRecords(
-        name,
-        records.map(({ id }) => id),
-      );
-    await repository.removeBackups(name);
-  }
-  await repository.updateSyncState({
-    cursors: Object.fromEntries(collectionNames.map((name) => [name, null])),
-    clearTimes: { [scopeName]: clear.clearedAt },
-  });
 }
 
 /** Converts a server time to this device's clock, which can be wrong by any amount. */
@@ -53,25 +24,23 @@ export async function pullClears({ database, callFunction, userId, runWithReposi
   if (!user) throw new AppError('permission-denied', `users/${userId} does not exist`);
   for (const [scopeName, { userField, collectionNames }] of Object.entries(CLEAR_SCOPES)) {
     const clearedAt = user[userField] ?? null;
-    const isApplied = await runWithRepository(
-      (repository) => repository.getLastClearedAt(collectionNames[0]) === clearedAt,
+    const lastClearedAt = await runWithRepository((repository) =>
+      repository.getLastClearedAt(collectionNames[0]),
     );
-    if (isApplied) continue;
-    const hasPendingRecords = await runWithRepository(({ collections }) =>
-      collectionNames.some((name) => collections[name].getRecords().some(isPending)),
-    );
-    const cutoffMs = hasPendingRecords ? await toDeviceTime(callFunction, clearedAt) : -Infinity;
+    if (clearedAt === lastClearedAt) continue;
+    const pendingRecords = await runWithRepository((repository) => getPendingRecords(repository, scopeName));
+    const cutoffMs = pendingRecords.length > 0 ? await toDeviceTime(callFunction, clearedAt) : -Infinity;
     await runWithRepository((repository) => applyClear(repository, scopeName, { clearedAt, cutoffMs }));
   }
 }
 
 export async function requestClear({ callFunction, runWithRepository }, scopeName) {
-  const { clearedAt } = await callFunction(
-    'clearHistory',
-    { scope: scopeName },
-    { timeoutMs: CLEAR_TIMEOUT_MS },
+  const pendingRecords = await runWithRepository((repository) => getPendingRecords(repository, scopeName));
+  // The clock may have been set back since a change was made.
+  const cutoffMs = pendingRecords.reduce(
+    (latestMs, { changedAt }) => Math.max(latestMs, changedAt),
+    Date.now(),
   );
-  await runWithRepository((repository) =>
-    applyClear(repository, scopeName, { clearedAt, cutoffMs: Infinity }),
-  );
+  const { clearedAt } = await callFunction('clearHistory', { scope: scopeName }, CLEAR_OPTIONS);
+  await runWithRepository((repository) => applyClear(repository, scopeName, { clearedAt, cutoffMs }));
 }
