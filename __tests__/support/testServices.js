@@ -6,8 +6,11 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { LOOPBACK_HOST } from '../../dev/addresses.js';
 import { connectEmulators } from '../../dev/app/connectEmulators.js';
 import { createFakeBilling } from '../../dev/fakes/billing.js';
+import { createSampleNativeLandAssets } from '../../dev/sample-data/lands.js';
 import { createBackendAdapters } from '../../src/adapters/createBackendAdapters.js';
 import { createDeviceAdapters } from '../../src/adapters/createDeviceAdapters.js';
+import { defineLocationTask } from '../../src/adapters/locationTask.js';
+import { definePushTask } from '../../src/adapters/pushTask.js';
 import { createServices } from '../../src/services/createServices.js';
 import { waitForSentRequests } from './device.js';
 
@@ -63,10 +66,12 @@ export async function createTestServices({ account, settings, adapters } = {}) {
     ...deviceAdapters,
     ...backendAdapters,
     billing: createFakeBilling(backendAdapters),
+    nativeLandAssets: createSampleNativeLandAssets(),
     config: { version: '1.0.0', supportEmail: 'support@example.com' },
     ...adapters,
   });
-  //TASKS
+  defineLocationTask(services);
+  definePushTask(services);
 
   await services.load();
   if (settings) await services.settings.updateSettings(settings);

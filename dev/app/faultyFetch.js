@@ -1,4 +1,8 @@
 // Wraps fetch so that the dev menu, screenshots and tests can cut the network or break the server.
+import { PROJECT_ID } from '../addresses.js';
+
+// Auth, Firestore and Functions. Other requests are for Metro's assets, which a release has on the phone.
+const SERVER_URL_PATTERN = new RegExp(`/(identitytoolkit|securetoken)\\.|/${PROJECT_ID}/`);
 
 const createNetworkError = () => new TypeError('Network request failed');
 
@@ -13,6 +17,7 @@ export function createFaultyFetch({ baseFetch, isOnline }) {
 
   function fetch(resource, options) {
     const sendRequest = () => baseFetch(resource, options);
+    if (!SERVER_URL_PATTERN.test(resource)) return sendRequest();
     if (!isOnline()) return FAULT_HANDLERS.failing();
     // Firestore names its documents in the body.
     const isAffected = fault && `${resource} ${options?.body}`.includes(fault.requestText);

@@ -1,0 +1,81 @@
+// Opens the preview on a fresh "phone" in Chromium, for a screenshot scenario or a browser test.
+import { getPorts, LOOPBACK_HOST } from '../addresses.js';
+import { createTestAccount } from '../testAccounts.js';
+import { createAppDriver } from './appDriver.js';
+
+export const VIEWPORT = { width: 390, height: 844 };
+const ACTION_TIMEOUT_MS = 30_000;
+const BUNDLE_TIMEOUT_MS = 600_000;
+const bundlePromisesByUrl = new Map();
+
+/** Every session of a run gets the same bundle, whatever is edited meanwhile. */
+async function serveCachedBundle(route) {
+  const url = route.request().url();
+  if (!bundlePromisesByUrl.has(url)) {
+    const readResponse = async (response) => ({ status: response.status(), body: await response.body() });
+    bundlePromisesByUrl.set(url, route.fetch({ timeout: BUNDLE_TIMEOUT_MS }).then(readResponse));
+  }
+  await route.fulfill({
+    ...(await bundlePromisesByUrl.get(url)),
+    contentType: 'text/javascript; charset=utf-8',
+  });
+}
+
+async function createPage(browser, { position, permission, standIns = {} }) {
+  const page = await browser.newPage({
+    viewport: VIEWPORT,
+    deviceScaleFactor: 2,
+    colorScheme: 'dark',
+    reducedMotion: 'reduce',
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  await page.route(/\.bundle\?/, serveCachedBundle);
+  // Metro's sockets would reload the page after an edit.
+  await page.routeWebSocket(/./, () => {});
+  await page.addInitScript((automationOptions) => Object.assign(window, { automationOptions }), {
+    isLaunchDeferred: true,
+    standIns: {
+      nativeLandAssets: { isSample: true },
+      ...standIns,
+      location: { position, permission, ...standIns.location },
+    },
+  });
+  return page;
+}
+
+/**
+ * Runs `runSession(app)` with the driver of appDriver.js. docs/development.md lists the launch options.
+ *
+ * @param environment `{ browser, backend, portOffset }`
+ */
+export async function runPreviewSession({ browser, backend, portOffset }, options, runSession) {
+  const { login, settings, prepare, isOffline, serverFault, route } = options;
+  const account = login && (await createTestAccount(backend, login));
+  const page = await createPage(browser, options);
+  const app = { ...createAppDriver(page), account, backend };
+  try {
+    await page.goto(`http://${LOOPBACK_HOST}:${getPorts(portOffset).preview}`, {
+      timeout: BUNDLE_TIMEOUT_MS,
+    });
+    if (!(await page.evaluate(() => 'wayside' in window))) {
+      throw new Error(
+        `The bundle failed to load; see build/servers/${portOffset}/preview.log. ${app.consoleErrors}`,
+      );
+    }
+    await page.evaluate((device) => window.wayside.prepareDevice(device), {
+      account,
+      settings: { hasCompletedOnboarding: true, ...settings },
+    });
+    await prepare?.(app);
+    if (isOffline) await app.setOffline(true);
+    if (serverFault) await app.setServerFault(...[serverFault].flat());
+    await page.evaluate(() => window.wayside.launchApp());
+    await page.waitForFunction(() => window.wayside.isReady());
+    if (route) await app.navigate(...[route].flat());
+    return await runSession(app);
+  } finally {
+    await page.close();
+  }
+}
