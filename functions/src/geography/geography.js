@@ -27,7 +27,8 @@ async function createGeography() {
   return {
     findRegion,
     /** Stays in the position's region, so that Midtown Manhattan is not named after a town in New Jersey. */
-    findNearestCity: (position) => regionIndexes.get(findRegion(position)).chooseCity(position),
+    findNearestCity: (position, region = findRegion(position)) =>
+      regionIndexes.get(region).chooseCity(position),
     searchCities: createCitySearch(cities),
   };
 }
