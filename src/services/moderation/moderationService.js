@@ -1,5 +1,4 @@
 // The moderation queues, and the actions on them. Every write goes through a function that checks the role.
-import { AppError } from '../../../domain/errors.js';
 import { MAX_REPORT_GROUP_SIZE } from '../../../domain/moderation.js';
 
 const PAGE_SIZE = 20;
@@ -47,13 +46,6 @@ export function createModerationService({ database, callFunction, markers }) {
     return documents.sort((first, second) => first.createdAt - second.createdAt);
   }
 
-  /** The server's current marker in any status, never a cached copy. */
-  async function getMarker(markerId) {
-    const marker = await database.getDocument(`markers/${markerId}`);
-    if (!marker) throw new AppError('not-found', `Marker ${markerId} does not exist`);
-    return marker;
-  }
-
   async function isContributorBlocked(contributorId) {
     return Boolean((await database.getDocument(`contributors/${contributorId}`))?.isBlocked);
   }
@@ -63,7 +55,7 @@ export function createModerationService({ database, callFunction, markers }) {
     getQueueCounts,
     getOpenReports,
     isContributorBlocked,
-    getMarker,
+    getMarker: async (markerId) => (await markers.getMarker(markerId, { isServerRequired: true })).marker,
     approveSubmission: (input) => runMarkerAction('approveSubmission', input),
     editMarker: (input) => runMarkerAction('editMarker', input),
     rejectSubmission: (input) => runAction('rejectSubmission', input),
