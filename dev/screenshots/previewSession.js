@@ -2,24 +2,10 @@
 import { getPorts, LOOPBACK_HOST } from '../addresses.js';
 import { createTestAccount } from '../testAccounts.js';
 import { createAppDriver } from './appDriver.js';
+import { BUNDLE_TIMEOUT_MS, routeBundlesToCache } from './bundleCache.js';
 
-export const VIEWPORT = { width: 390, height: 844 };
+const VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
-const BUNDLE_TIMEOUT_MS = 600_000;
-const bundlePromisesByUrl = new Map();
-
-/** Every session of a run gets the same bundle, whatever is edited meanwhile. */
-async function serveCachedBundle(route) {
-  const url = route.request().url();
-  if (!bundlePromisesByUrl.has(url)) {
-    const readResponse = async (response) => ({ status: response.status(), body: await response.body() });
-    bundlePromisesByUrl.set(url, route.fetch({ timeout: BUNDLE_TIMEOUT_MS }).then(readResponse));
-  }
-  await route.fulfill({
-    ...(await bundlePromisesByUrl.get(url)),
-    contentType: 'text/javascript; charset=utf-8',
-  });
-}
 
 async function createPage(browser, { position, permission, standIns = {} }) {
   const page = await browser.newPage({
@@ -31,7 +17,7 @@ async function createPage(browser, { position, permission, standIns = {} }) {
     timezoneId: 'America/Chicago',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await page.route(/\.bundle\?/, serveCachedBundle);
+  await routeBundlesToCache(page);
   // Metro's sockets would reload the page after an edit.
   await page.routeWebSocket(/./, () => {});
   await page.addInitScript((automationOptions) => Object.assign(window, { automationOptions }), {

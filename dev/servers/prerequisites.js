@@ -7,7 +7,8 @@ import which from 'which';
 import { LOOPBACK_HOST } from '../addresses.js';
 import { CommandError } from './runCommand.js';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page with half the CPU time of the full browser.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findProgram(commands, missingMessage) {
   const programPath = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
