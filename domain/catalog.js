@@ -2,7 +2,7 @@
 // so a marker added or removed between two requests neither repeats nor skips another.
 import { getDistanceM } from './geo.js';
 import { DEFAULT_FILTER, matchesFilter } from './marker.js';
-import { createRanking } from './ranking.js';
+import { createRanking, isRankedAfter } from './ranking.js';
 import { buildSearchText } from './search.js';
 
 export const CATALOG_SORTS = ['name', 'distance', 'newest'];
@@ -26,7 +26,7 @@ function toCursor({ id, title, lat, lng, createdAt }) {
  */
 export function getCatalogPage(indexes, { sort, origin, filter = DEFAULT_FILTER, cursor }) {
   const getKey = createKeyGetter({ sort, origin });
-  const cursorKey = cursor && getKey(cursor);
+  const cursorEntry = cursor && { key: getKey(cursor), marker: cursor };
   const ranking = createRanking(CATALOG_PAGE_SIZE);
   let totalCount = 0;
   let remainingCount = 0;
@@ -36,7 +36,7 @@ export function getCatalogPage(indexes, { sort, origin, filter = DEFAULT_FILTER,
       if (!matchesFilter(marker, filter)) continue;
       totalCount += 1;
       const key = getKey(marker, searchTexts[markerIndex]);
-      if (!cursor || key > cursorKey || (key === cursorKey && marker.id > cursor.id)) {
+      if (!cursorEntry || isRankedAfter(marker, key, cursorEntry)) {
         remainingCount += 1;
         ranking.addMarker(marker, key);
       }

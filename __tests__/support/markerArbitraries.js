@@ -29,5 +29,6 @@ export function buildMarkersArbitrary(titleArbitrary, maxLength) {
       createdAt: fc.integer({ min: 1, max: 5 }),
     })
     .map(({ position, ...fields }) => buildMarkerSummary({ ...fields, ...position }));
-  return fc.uniqueArray(markerArbitrary, { selector: ({ id }) => id, maxLength, size: 'max' });
+  // Shrinking hundreds of markers takes minutes, so a failure is reported as it was generated.
+  return fc.noShrink(fc.uniqueArray(markerArbitrary, { selector: ({ id }) => id, maxLength, size: 'max' }));
 }
