@@ -22,6 +22,11 @@ export function selectEntitlement(candidates, nowMs) {
   )[0];
 }
 
+/** The store renews a subscription whether or not the device is online to see it. */
+export function isEntitlementPresumedActive(entitlement, nowMs) {
+  return entitlement.willRenew ? entitlement.isPro : isEntitlementActive(entitlement, nowMs);
+}
+
 /**
  * Whether the device honours the entitlement that the server reported at `verifiedAt`.
  * @param lastObservedAt The latest clock reading since then, so that a rollback regains no time.
@@ -30,6 +35,5 @@ export function isCachedEntitlementActive({ entitlement, verifiedAt, lastObserve
   if (!entitlement || nowMs < verifiedAt - CLOCK_TOLERANCE_MS) return false;
   const monotonicNowMs = Math.max(nowMs, lastObservedAt);
   if (monotonicNowMs - verifiedAt >= OFFLINE_VALIDITY_MS) return false;
-  // The store renews a subscription whether or not the device is online to see it.
-  return entitlement.willRenew ? entitlement.isPro : isEntitlementActive(entitlement, monotonicNowMs);
+  return isEntitlementPresumedActive(entitlement, monotonicNowMs);
 }

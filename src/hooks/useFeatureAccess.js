@@ -26,6 +26,8 @@ export function useFeatureGate() {
   return useCallback(
     async (feature, action) => {
       if (!entitlement.canUse(feature)) {
+        // Pro may have expired, or been bought on another device, since the last check.
+        entitlement.refreshEntitlement();
         await openModal(isPaidFeature(feature) ? 'Paywall' : 'SignIn', { feature });
       }
       return entitlement.canUse(feature) ? action() : undefined;

@@ -1,15 +1,13 @@
 // The user's standing with Pro, for screens that describe it.
 import { useStore } from 'zustand';
 
-import { isEntitlementActive } from '../../domain/entitlement.js';
+import { isEntitlementPresumedActive } from '../../domain/entitlement.js';
 import { useServices } from './useServices.js';
 
 function selectStatus({ isPro, entitlement, lastObservedAt }) {
   if (isPro) return 'active';
   if (!entitlement) return 'free';
-  return (entitlement.willRenew && entitlement.isPro) || isEntitlementActive(entitlement, lastObservedAt)
-    ? 'unverified'
-    : 'lapsed';
+  return isEntitlementPresumedActive(entitlement, lastObservedAt) ? 'unverified' : 'lapsed';
 }
 
 /** `status` is `free`, `active`, `lapsed`, or `unverified` when the last check is too old to honour. */

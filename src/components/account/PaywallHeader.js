@@ -2,16 +2,21 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../theme/layout.js';
+import { SPACING, TOUCH_TARGET } from '../../theme/layout.js';
+import { useTheme } from '../../theme/ThemeProvider.js';
 import { Headline } from '../common/Headline.js';
 import { BackgroundFade } from '../marker/BackgroundFade.js';
 import { ContourBackground } from '../marker/ContourBackground.js';
 
+// The light theme draws dark text and a dark status bar over the picture.
+const PICTURE_OPACITIES = { dark: 1, light: 0.6 };
+
 export function PaywallHeader() {
+  const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.xxl }]}>
-      <View style={styles.picture}>
+    <View style={[styles.header, { paddingTop: insets.top + TOUCH_TARGET.standard }]}>
+      <View style={[styles.picture, { opacity: PICTURE_OPACITIES[colorScheme] }]}>
         <ContourBackground category="historical_marker" status="active" seedText="paywall" />
         <BackgroundFade height="85%" />
       </View>

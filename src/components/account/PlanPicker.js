@@ -13,7 +13,7 @@ const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
 function PlanOption({ plan, isSelected, onPress }) {
   const styles = useStyles(createStyles);
   const name = PLAN_NAMES[plan.period];
-  const detail = plan.period === 'year' ? `${plan.monthlyPriceText} a month` : 'Billed every month';
+  const detail = plan.period === 'year' ? `${plan.monthlyPriceText} a month` : 'Billed monthly';
   return (
     <Touchable
       role="radio"

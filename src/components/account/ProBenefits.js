@@ -2,7 +2,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FEATURES } from '../../../domain/access.js';
-import { SPACING } from '../../theme/layout.js';
 import { AppText } from '../common/AppText.js';
 import { CircledIcon } from '../common/CircledIcon.js';
 
@@ -60,7 +59,7 @@ export function ProBenefits({ feature }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
+  list: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   text: { flex: 1, gap: 2 },
 });

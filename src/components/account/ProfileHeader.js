@@ -11,6 +11,8 @@ import { Badge } from '../common/Badge.js';
 import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 
+// Lets a long email wrap before its domain.
+const ZERO_WIDTH_SPACE = '\u200B';
 const STATUS_LABELS = { free: 'Free account', lapsed: 'Pro has ended', unverified: 'Pro is paused' };
 
 function formatProStatus({ status, entitlement }) {
@@ -44,15 +46,8 @@ export function ProfileHeader({ user }) {
     <View style={styles.header}>
       <Avatar user={user} />
       <View style={styles.identity}>
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-        >
-          {user?.email ?? 'Your profile'}
+        <AppText variant="title" role="heading" numberOfLines={2}>
+          {user ? user.email.replace('@', `${ZERO_WIDTH_SPACE}@`) : 'Your profile'}
         </AppText>
         <View style={styles.status}>
           {user?.role === 'moderator' && <Badge label="Moderator" color="success" />}
