@@ -69,6 +69,20 @@ async function addSubmission(overrides) {
   return id;
 }
 
+function addReports(marker, count) {
+  const report = {
+    userId: member.uid,
+    markerId: marker.id,
+    markerTitle: marker.title,
+    reason: 'missing',
+    state: 'open',
+    createdAt: new Date(),
+  };
+  return Promise.all(
+    Array.from({ length: count }, () => backend.firestore.doc(`reports/${randomUUID()}`).set(report)),
+  );
+}
+
 async function fillDetailsAndLocation() {
   navigateTo('SubmitMarker');
   await fillField('Title', fields.title);
@@ -201,6 +215,20 @@ describe('submitting a marker', () => {
     expect(await screen.findByDisplayValue(fields.text)).toBeOnTheScreen();
   });
 
+  test('a failed submission can be edited and sent again', async () => {
+    const { uploads } = await renderApp({ account: member });
+    await uploads.enqueueSubmission({ fields: { ...fields, text: 'Too short' } });
+    navigateTo('MySubmissions');
+    await pressControl('Edit');
+    await fillField('Text on the marker', fields.text);
+    for (const label of ['Continue to location', 'Continue to photos', 'Send for review'])
+      await pressControl(label);
+    await screen.findByText('Submission received');
+    expect((await listOwnDocuments('submissions')).map((submission) => submission.get('text'))).toEqual([
+      fields.text,
+    ]);
+  });
+
   test('a tap on the rejection push opens the reason', async () => {
     const request = { submissionId: await addSubmission(), reason: 'The pin is in a lake.' };
     await renderApp({ account: member });
@@ -257,10 +285,17 @@ describe('moderating', () => {
     expect(await readSubmission(id)).toMatchObject({ rejectReason: 'This marker is already in Wayside.' });
   });
 
+  test('the queue loads the next page when one marker’s reports fill the first', async () => {
+    await addReports(await addNearbyMarker(), 21);
+    await addReports(buildMarker({ title: 'Second Page Well' }), 1);
+    await openModeration();
+    await pressControl(/^Reports/, 'radio');
+    expect(await screen.findByText('Second Page Well')).toBeOnTheScreen();
+  });
+
   test('Resolve, after Set status, closes every report on the marker', async () => {
     const marker = await addNearbyMarker();
-    for (const reason of ['missing', 'moved'])
-      await callFunctionAs(member, 'createReport', { id: randomUUID(), markerId: marker.id, reason });
+    await addReports(marker, 2);
     await openModeration();
     await pressControl(/^Reports/, 'radio');
     await pressControl('Set status');

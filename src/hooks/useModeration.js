@@ -1,5 +1,6 @@
 // Queries and actions of the moderation screens. Every key starts with `['moderation', uid]`.
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 
 import { getUserMessage } from '../../domain/errors.js';
 import { useShowToast } from '../components/feedback/Toast.js';
@@ -93,6 +94,8 @@ export function useModerationAction(mutationFn, onSuccess) {
   const refreshModeration = useRefreshModeration();
   return useMutation({
     mutationFn,
+    // The keyboard would cover the toast.
+    onMutate: () => Keyboard.dismiss(),
     onSuccess(_result, input) {
       haptics.playSuccess();
       return onSuccess(input);

@@ -109,8 +109,13 @@ describe('rejectSubmission', () => {
     ]);
   });
 
-  it('deletes the photos', async () => {
-    expect(await server.listDocuments('photos')).toEqual([]);
+  it('sets the photos to expire', async () => {
+    expect(await server.listDocuments('photos')).toMatchObject([{ expiresAt: expect.anything() }]);
+  });
+
+  it('lets a revised submission use the photos', async () => {
+    const revisionId = await server.addSubmission({ photoUrls: [photoUrl] });
+    expect(await readSubmission(revisionId)).toMatchObject({ state: 'pending', photoUrls: [photoUrl] });
   });
 });
 

@@ -10,6 +10,10 @@ import { isRepeatedRequest } from './idempotency.js';
 const UNCLAIMED_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const WITHOUT_CONTENT = { fieldMask: ['userId', 'submissionId'] };
 
+function buildUnclaimedFields() {
+  return { submissionId: null, expiresAt: new Date(Date.now() + UNCLAIMED_LIFETIME_MS) };
+}
+
 function getUrlPrefix(functionsBaseUrl) {
   return `${functionsBaseUrl}/getPhoto?id=`;
 }
@@ -36,8 +40,7 @@ export async function uploadPhoto({ firestore, functionsBaseUrl }, { userId, id,
     const [photo] = await transaction.getAll(reference, WITHOUT_CONTENT);
     if (isRepeatedRequest(photo, userId)) return;
     await consumeQuota({ firestore, transaction }, { userId, resource: 'photos' });
-    const expiresAt = new Date(Date.now() + UNCLAIMED_LIFETIME_MS);
-    transaction.create(reference, buildDocument({ userId, submissionId: null, content, expiresAt }));
+    transaction.create(reference, buildDocument({ userId, content, ...buildUnclaimedFields() }));
   });
   return { url: getUrlPrefix(functionsBaseUrl) + id };
 }
@@ -59,7 +62,7 @@ export async function readUnclaimedPhotos(context, { userId, photoUrls }) {
       `photoUrls.${references.indexOf(null)} is not an unused photo of the caller`,
       {
         reason: 'photo-not-found',
-        userMessage: 'One of the photos didn’t reach Wayside. Retry to send it again.',
+        userMessage: 'A photo is no longer on the server. Retry to send the photos that are on this phone.',
       },
     );
   }
@@ -73,6 +76,13 @@ function listPhotoReferences(context, photoUrls) {
 
 export function deletePhotos(context, photoUrls) {
   for (const reference of listPhotoReferences(context, photoUrls)) context.transaction.delete(reference);
+}
+
+/** Lets the owner attach the photos to a revised submission until they expire. */
+export function unclaimPhotos(context, photoUrls) {
+  for (const reference of listPhotoReferences(context, photoUrls)) {
+    context.transaction.update(reference, buildUnclaimedFields());
+  }
 }
 
 /** A published photo belongs to its marker, and stays when the contributor deletes their account. */

@@ -5,7 +5,7 @@ import { AppError } from '../../../domain/errors.js';
 import { writeMarker } from '../collection/writeMarker.js';
 import { logModeratorAction } from './documents.js';
 import { findLocality } from './findLocality.js';
-import { deletePhotos, releasePhotoOwnership } from './photos.js';
+import { deletePhotos, releasePhotoOwnership, unclaimPhotos } from './photos.js';
 import { sendApprovalPush, sendRejectionPush } from './pushMessages.js';
 import { findDuplicateMarkerId } from './submissions.js';
 
@@ -95,13 +95,12 @@ export async function approveSubmission(dependencies, { moderatorId, submissionI
   });
 }
 
-/** The photos are deleted, because anyone who has a photo's URL can fetch it. */
 export function rejectSubmission(dependencies, { moderatorId, submissionId, reason }) {
   return runReview(dependencies, submissionId, (context, submission, reference) => {
     if (submission.state === 'rejected') return;
     assertPending(submission);
-    context.transaction.update(reference, { state: 'rejected', rejectReason: reason, photoUrls: [] });
-    deletePhotos(context, submission.photoUrls);
+    context.transaction.update(reference, { state: 'rejected', rejectReason: reason });
+    unclaimPhotos(context, submission.photoUrls);
     sendRejectionPush(context, submission, reason);
     logModeratorAction(context, {
       moderatorId,

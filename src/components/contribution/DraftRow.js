@@ -11,7 +11,7 @@ export function DraftRow({ draft: { id, values, photos, updatedAt } }) {
   const navigation = useNavigation();
   const { contributions } = useServices();
   const requestConfirmation = useConfirmation();
-  const photoUrl = photos.length > 0 ? contributions.getPhotoUri(id, photos[0].id) : null;
+  const photoUrl = photos.length > 0 ? contributions.getPhotoUri(id, photos[0]) : null;
 
   async function discardDraft() {
     const isConfirmed = await requestConfirmation({

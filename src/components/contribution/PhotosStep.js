@@ -12,9 +12,9 @@ import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/layout.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { Banner } from '../feedback/Banner.js';
 import { FormTextField } from '../form/TextField.js';
-import { ButtonRow } from './ButtonRow.js';
 import { PhotoGrid } from './PhotoGrid.js';
 
 export const ADD_PHOTOS_MUTATION_KEY = ['addPhotos'];
@@ -61,7 +61,7 @@ export function PhotosStep({ form, draftId }) {
           <AppText variant="caption" color="textMuted">{`${photos.length} / ${MAX_PHOTO_COUNT}`}</AppText>
         </View>
         <PhotoGrid
-          photoUrls={photos.map(({ id }) => contributions.getPhotoUri(draftId, id))}
+          photoUrls={photos.map((photo) => contributions.getPhotoUri(draftId, photo))}
           onRemove={(index) => contributions.removePhoto(draftId, photos[index].id)}
         />
         {photos.length < MAX_PHOTO_COUNT && (

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/layout.js';
+import { PagedList } from '../common/PagedList.js';
 import { ScreenBody } from '../common/Screen.js';
 import { Banner } from '../feedback/Banner.js';
 import { ErrorState } from '../feedback/ErrorState.js';
 import { ListSkeleton } from '../feedback/Skeleton.js';
-import { PagedList } from './PagedList.js';
 
 export function RecordList({ query, records, renderRecord, emptyState }) {
   const { uploads, push } = useServices();

@@ -25,12 +25,16 @@ export function SubmissionRow({ record }) {
     await contributions.restoreDraft(uploadItem);
     navigation.navigate('SubmitMarker', { draftId: id });
   });
-  const markerAction = {
-    label: 'View marker',
-    onPress: () => navigation.push('MarkerDetail', { markerId: record.markerId }),
+  const openMarker = () => navigation.push('MarkerDetail', { markerId: record.markerId });
+  const reviseSubmission = async () =>
+    navigation.navigate('SubmitMarker', { draftId: await contributions.createRevisionDraft(record) });
+  const actionsByState = {
+    failed: failedItemActions,
+    approved: [{ label: 'View marker', onPress: openMarker }],
+    rejected: [{ label: 'Revise and resend', onPress: reviseSubmission }],
   };
   const localPhoto = uploadItem?.photos[0];
-  const photoUrl = localPhoto ? contributions.getPhotoUri(id, localPhoto.id) : record.photoUrls?.[0];
+  const photoUrl = localPhoto ? contributions.getPhotoUri(id, localPhoto) : record.photoUrls?.[0];
   return (
     <RecordRow
       leading={<CategoryImage marker={{ id, category, photoUrl }} size={52} />}
@@ -42,7 +46,7 @@ export function SubmissionRow({ record }) {
         uploadItem?.errorMessage,
         record.rejectReason,
       ]}
-      actions={state === 'approved' ? [markerAction] : failedItemActions}
+      actions={actionsByState[state] ?? []}
     />
   );
 }

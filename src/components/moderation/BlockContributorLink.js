@@ -12,7 +12,7 @@ import { TextLink } from '../common/TextLink.js';
 import { useConfirmation } from '../feedback/ConfirmDialog.js';
 import { useShowToast } from '../feedback/Toast.js';
 
-export function BlockContributorLink({ contributorId, style }) {
+export function BlockContributorLink({ contributorId, isCompact }) {
   const { moderation } = useServices();
   const showToast = useShowToast();
   const requestConfirmation = useConfirmation();
@@ -35,12 +35,12 @@ export function BlockContributorLink({ contributorId, style }) {
 
   const action = isBlocked
     ? {
-        label: 'Unblock contributor',
+        label: isCompact ? 'Unblock' : 'Unblock contributor',
         color: 'error',
         onPress: () => update.mutate({ contributorId, isBlocked: false }),
       }
-    : { label: 'Block contributor', color: 'textMuted', onPress: blockContributor };
-  return <TextLink {...action} isDisabled={update.isPending} style={[styles.link, style]} />;
+    : { label: isCompact ? 'Block' : 'Block contributor', color: 'textMuted', onPress: blockContributor };
+  return <TextLink {...action} isDisabled={update.isPending} style={styles.link} />;
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginVertical: -SPACING.sm } });
+const styles = StyleSheet.create({ link: { alignSelf: 'center', marginVertical: -SPACING.sm } });

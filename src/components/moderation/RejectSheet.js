@@ -49,7 +49,7 @@ export function RejectSheet({ isVisible, isSending, onReject, onClose }) {
         name="reason"
         label="Reason"
         placeholder="Choose one above, or write your own"
-        hint="The contributor gets this in a notification. Their photos are deleted."
+        hint="The contributor gets this in a notification."
         multiline
         characterLimit={MAX_REJECT_REASON_LENGTH}
         InputComponent={BottomSheetTextInput}

@@ -24,16 +24,16 @@ export function ReportEntries({ reports }) {
           <View style={styles.summary}>
             <AppText variant="label">{REPORT_REASON_LABELS[reason].label}</AppText>
             <StateBadge state={state} />
-            <AppText variant="caption" color="textMuted" align="right" style={styles.time}>
+            <AppText variant="captionSmall" color="textMuted" style={styles.time}>
               {formatTimeAgo(createdAt)}
             </AppText>
+            <BlockContributorLink contributorId={userId} isCompact />
           </View>
           {Boolean(comment) && (
             <AppText variant="bodySmall" color="textSecondary" selectable>
               {comment}
             </AppText>
           )}
-          <BlockContributorLink contributorId={userId} />
         </View>
       ))}
       {visibleReports.length < reports.length && (
@@ -50,8 +50,8 @@ export function ReportEntries({ reports }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    list: { gap: SPACING.xs },
-    entry: { gap: SPACING.xs, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
-    summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+    list: { gap: SPACING.sm },
+    entry: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+    summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
     time: { flexGrow: 1 },
   });

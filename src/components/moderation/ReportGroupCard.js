@@ -8,7 +8,7 @@ import { STATUS_LABELS } from '../../../domain/labels.js';
 import { useModeratedMarker, useModerationAction, useOpenReports } from '../../hooks/useModeration.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Button } from '../common/Button.js';
-import { ButtonRow } from '../contribution/ButtonRow.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { PhotoGrid } from '../contribution/PhotoGrid.js';
 import { Banner } from '../feedback/Banner.js';
 import { useShowToast } from '../feedback/Toast.js';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useRefreshModeration } from '../../hooks/useModeration.js';
 import { RADII, SPACING } from '../../theme/layout.js';
 import { ListRow } from '../common/ListRow.js';
+import { PagedList } from '../common/PagedList.js';
 import { ScreenBody } from '../common/Screen.js';
-import { PagedList } from '../contribution/PagedList.js';
 import { Banner } from '../feedback/Banner.js';
 import { ErrorState } from '../feedback/ErrorState.js';
 import { ListSkeleton, Skeleton, SkeletonBlock } from '../feedback/Skeleton.js';
@@ -57,6 +57,7 @@ export function ReviewQueue({
   const listRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
   const selectedItem = items.find(({ id }) => id === selectedId) ?? items[0];
+  const otherItems = items.filter((item) => item !== selectedItem);
   const { fetchNextPage } = query;
   const isPageNeeded =
     items.length < MIN_LOADED_ITEM_COUNT && query.hasNextPage && !query.isFetching && !query.isError;
@@ -65,13 +66,14 @@ export function ReviewQueue({
     if (isPageNeeded) fetchNextPage();
   }, [isPageNeeded, fetchNextPage]);
 
-  function selectItem(item) {
-    setSelectedId(item?.id);
+  useEffect(() => {
     listRef.current?.scrollToTop();
-  }
+  }, [selectedItem?.id]);
 
   function handleDecided(documentIds) {
-    selectItem(items[items.indexOf(selectedItem) + 1]);
+    const nextItem = items[items.indexOf(selectedItem) + 1];
+    // The moderator may have opened another item while the decision was being sent.
+    setSelectedId((currentId) => (otherItems.some(({ id }) => id === currentId) ? currentId : nextItem?.id));
     removeDocuments(documentIds);
   }
 
@@ -86,8 +88,8 @@ export function ReviewQueue({
     <PagedList
       ref={listRef}
       query={query}
-      data={items.filter((item) => item !== selectedItem)}
-      renderItem={({ item }) => <ListRow {...getRowProps(item)} onPress={() => selectItem(item)} />}
+      data={otherItems}
+      renderItem={({ item }) => <ListRow {...getRowProps(item)} onPress={() => setSelectedId(item.id)} />}
       onRefresh={refreshModeration}
       ListHeaderComponent={
         <View key={selectedItem.id} style={styles.header}>

@@ -5,9 +5,9 @@ import { RadioGroup } from '../form/RadioGroup.js';
 
 const DESCRIPTIONS = {
   active: 'In place, and shown to everyone',
-  hidden: 'Off the map, as for a duplicate. Pro members can still see it',
-  missing: 'Gone, and nobody knows where. Pro members can still see it',
-  removed: 'Taken down on purpose. Pro members can still see it',
+  hidden: 'A duplicate or a mistake. Only Pro shows it',
+  missing: 'Lost or stolen. Only Pro shows it',
+  removed: 'Taken down on purpose. Only Pro shows it',
 };
 const OPTIONS = STATUSES.map((value) => ({
   value,

@@ -1,7 +1,6 @@
 // A pending submission with Reject, Edit and Approve.
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatTimeAgo } from '../../../domain/format.js';
 import { CATEGORY_LABELS } from '../../../domain/labels.js';
@@ -9,7 +8,7 @@ import { useModeratedMarker, useModerationAction } from '../../hooks/useModerati
 import { useServices } from '../../hooks/useServices.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
-import { ButtonRow } from '../contribution/ButtonRow.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { PhotoGrid } from '../contribution/PhotoGrid.js';
 import { buildSubmissionPin } from '../contribution/PositionMap.js';
 import { useShowToast } from '../feedback/Toast.js';
@@ -24,6 +23,11 @@ export function describeSubmission({ category, createdAt }) {
   return `${CATEGORY_LABELS[category].short} · ${formatTimeAgo(createdAt)}`;
 }
 
+/** Grey, so that it differs from the submission's pin. */
+function buildDuplicatePin(marker) {
+  return buildMarkerPin({ ...marker, status: 'hidden' });
+}
+
 /** Calls `onDecided([id])` after an approval or a rejection. */
 export function SubmissionCard({ item: submission, onDecided }) {
   const { id: submissionId, title, sourceNote, duplicateMarkerId } = submission;
@@ -34,7 +38,7 @@ export function SubmissionCard({ item: submission, onDecided }) {
   const duplicateQuery = useModeratedMarker(duplicateMarkerId);
   const duplicate = duplicateQuery.data;
   const pins = useMemo(
-    () => [...(duplicate ? [buildMarkerPin(duplicate)] : []), buildSubmissionPin(submission)],
+    () => [...(duplicate ? [buildDuplicatePin(duplicate)] : []), buildSubmissionPin(submission)],
     [submission, duplicate],
   );
 
@@ -74,7 +78,7 @@ export function SubmissionCard({ item: submission, onDecided }) {
           onPress={() => approval.mutate({ submissionId })}
         />
       </ButtonRow>
-      <BlockContributorLink contributorId={submission.userId} style={styles.blockLink} />
+      <BlockContributorLink contributorId={submission.userId} />
       <RejectSheet
         isVisible={isRejecting}
         isSending={rejection.isPending}
@@ -84,5 +88,3 @@ export function SubmissionCard({ item: submission, onDecided }) {
     </ReviewCard>
   );
 }
-
-const styles = StyleSheet.create({ blockLink: { alignSelf: 'center' } });

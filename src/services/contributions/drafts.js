@@ -22,6 +22,10 @@ function buildBlankDraft(id) {
   return { id, stepIndex: 0, values: BLANK_VALUES, photos: [], updatedAt: Date.now() };
 }
 
+function toDraftValues(fields) {
+  return { ...toMarkerFormValues(fields), sourceNote: fields.sourceNote ?? '' };
+}
+
 function isBlank({ values, photos }) {
   return photos.length === 0 && Object.values(values).every((text) => text === '');
 }
@@ -65,7 +69,7 @@ export function createDrafts({ account, storage, storageMonitor, files, photoPic
   /** A camera's original can exceed the size limit through no choice of the user, so it is only converted. */
   async function importPhoto({ ownerId, draftId, uri, source }) {
     if (source === 'library') assertValidPhoto(await photoPicker.inspectPhoto(uri));
-    const photo = { id: createId(), url: null };
+    const photo = { id: createId(), url: null, hasFile: true };
     await files.importFile(getPhotoPath(ownerId, draftId, photo.id), await photoPicker.convertToJpeg(uri));
     await updateDraft(ownerId, draftId, ({ photos }) => ({ photos: [...photos, photo] }));
   }
@@ -115,9 +119,16 @@ export function createDrafts({ account, storage, storageMonitor, files, photoPic
   /** Turns a failed submission back into a draft with the same id. */
   async function restoreDraft({ id, fields, photos }) {
     const ownerId = getUserId();
-    const values = { ...toMarkerFormValues(fields), sourceNote: fields.sourceNote ?? '' };
-    await updateDraft(ownerId, id, () => ({ values, photos }));
+    await updateDraft(ownerId, id, () => ({ values: toDraftValues(fields), photos }));
     await uploads.removeItem(ownerId, id);
+  }
+
+  /** Copies a rejected submission into a new draft, and resolves to the draft's id. */
+  async function createRevisionDraft(submission) {
+    const id = createId();
+    const photos = submission.photoUrls.map((url) => ({ id: createId(), url, hasFile: false }));
+    await updateDraft(getUserId(), id, () => ({ values: toDraftValues(submission), photos }));
+    return id;
   }
 
   store.subscribe(({ ownerId }, previous) => {
@@ -132,11 +143,13 @@ export function createDrafts({ account, storage, storageMonitor, files, photoPic
     createDraft: () => buildBlankDraft(createId()),
     saveDraft: (id, changes) =>
       updateDraft(getUserId(), id, () => changes).catch(storageMonitor.reportWriteError),
-    getPhotoUri: (submissionId, photoId) => files.getUri(getPhotoPath(getUserId(), submissionId, photoId)),
+    getPhotoUri: (submissionId, { id, url, hasFile }) =>
+      hasFile ? files.getUri(getPhotoPath(getUserId(), submissionId, id)) : url,
     addPhotos,
     removePhoto,
     discardDraft,
     submitDraft,
     restoreDraft,
+    createRevisionDraft,
   };
 }

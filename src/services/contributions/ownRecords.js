@@ -27,13 +27,13 @@ export function createOwnRecords({ account, storage, storageMonitor, database })
   async function getOwnPage({ collection, cursor }) {
     const ownerId = cache.getUserId();
     try {
-      const { documents, nextCursor } = await database.queryDocuments(collection, {
+      const { documents: records, nextCursor } = await database.queryDocuments(collection, {
         where: [['userId', '==', ownerId]],
         orderBy: [['createdAt', 'desc']],
         limit: PAGE_SIZE,
         cursor,
       });
-      const records = documents.map(({ text, ...record }) => record);
+
       if (!cursor)
         await cache
           .updateState(ownerId, () => ({ [collection]: records }))

@@ -13,7 +13,7 @@ export function createModerationService({ database, callFunction, markers }) {
 
   async function runMarkerAction(name, input) {
     const result = await runAction(name, input);
-    await markers.refreshManifest();
+    markers.refreshManifest();
     return result;
   }
 

@@ -23,7 +23,10 @@ export function createPushService(dependencies) {
 
   async function showMessage({ id, title, body, url, userId }) {
     if ((await receipts.readState(userId)).shownIds.includes(id)) return;
-    await notifications.showNotification({ id, title, body, url, channel: 'contributions' });
+    // Without the permission, My submissions still shows the decision.
+    if ((await notifications.getPermission()) === 'granted') {
+      await notifications.showNotification({ id, title, body, url, channel: 'contributions' });
+    }
     await receipts
       .updateState(userId, ({ shownIds }) => ({ shownIds: [...shownIds, id].slice(-MAX_SHOWN_ID_COUNT) }))
       .catch(storageMonitor.reportWriteError);

@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 export const UPLOAD_QUEUE_VERSION = 1;
 
-/** `url` is null until the photo is uploaded. */
-export const photosSchema = z.array(z.object({ id: z.string(), url: z.string().nullable() }));
+/** `url` is null until the photo is uploaded. A photo of a rejected submission has no local file. */
+export const photosSchema = z.array(
+  z.object({ id: z.string(), url: z.string().nullable(), hasFile: z.boolean() }),
+);
 
 const itemSchema = z.object({
   id: z.string(),

@@ -52,7 +52,10 @@ export function createUploadSender({ queue, callFunction, mediaStore, files, net
       state: 'failed',
       errorMessage: getUserMessage(error),
       // The server deletes a photo that no submission claims in time, so a retry must upload it again.
-      photos: error.reason === 'photo-not-found' ? photos.map((photo) => ({ ...photo, url: null })) : photos,
+      photos:
+        error.reason === 'photo-not-found'
+          ? photos.filter(({ hasFile }) => hasFile).map((photo) => ({ ...photo, url: null }))
+          : photos,
     })).catch(storageMonitor.reportWriteError);
   }
 

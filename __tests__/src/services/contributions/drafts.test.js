@@ -29,7 +29,7 @@ beforeEach(async () => {
 const getDrafts = () => device.contributions.store.getState().drafts;
 const readPhotos = () =>
   getDrafts()[0].photos.map((photo) =>
-    fileSystem.fileContents.get(device.contributions.getPhotoUri(id, photo.id)),
+    fileSystem.fileContents.get(device.contributions.getPhotoUri(id, photo)),
   );
 
 function addPhotos(contents, source = 'library') {
@@ -80,6 +80,14 @@ describe('a draft', () => {
       { id: failedId, values: { title: 'Old Stage Crossing', lat: '30.274700' } },
     ]);
   });
+});
+
+it('sends a revision of a rejected submission with the photos that the server already has', async () => {
+  const photoUrls = ['https://photos.example.com/first'];
+  const draftId = await device.contributions.createRevisionDraft(buildSubmissionFields({ photoUrls }));
+  await device.contributions.submitDraft(draftId, buildSubmissionFields());
+  await flushPromises();
+  expect(device.listRequests('createSubmission')).toMatchObject([{ id: draftId, photoUrls }]);
 });
 
 describe('addPhotos', () => {

@@ -105,6 +105,13 @@ describe('delivery', () => {
     expect(notificationCenter.getDelivered()).toEqual([]);
   });
 
+  it('acknowledges a message without a notification when they are denied', async () => {
+    notificationCenter.setPermission('denied');
+    await services.push.checkMessages();
+    expect(services.notifications.showNotification).not.toHaveBeenCalled();
+    expect(server.messages).toEqual([]);
+  });
+
   it('works with any PushChannel', async () => {
     await launchServices({ pushChannel: createFakePushChannel() });
     await services.push.checkMessages();
