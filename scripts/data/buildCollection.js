@@ -57,10 +57,10 @@ function buildReport(results, entries) {
 export async function buildCollection({ files, datasets, layers, onProgress }) {
   const locator = await createLocator();
   onProgress('Building native land outlines');
-  const { lands, rejections: landRejections } = await buildLands(files, layers);
+  const landResult = await buildLands(files, layers);
 
   const results = [];
-  for (const dataset of [...datasets, createTerritoryDataset(lands, landRejections)]) {
+  for (const dataset of [...datasets, createTerritoryDataset(landResult, locator)]) {
     onProgress(`Reading ${dataset.id}`);
     const outcomes = normalizeRecords(await dataset.readRecords(files), dataset, locator);
     const [rejections, accepted] = partition(outcomes, 'rejectionReason');
@@ -71,7 +71,7 @@ export async function buildCollection({ files, datasets, layers, onProgress }) {
   const entries = mergeEntries(results.flatMap(({ accepted }) => accepted));
   return {
     markers: entries.map(toMarker),
-    lands,
+    lands: landResult.lands,
     rejections: results.flatMap(({ rejections }) => rejections),
     report: buildReport(results, entries),
   };

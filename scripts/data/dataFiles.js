@@ -1,9 +1,9 @@
 // Reads the source files of a data directory as arrays of rows.
+import { parse as parseCsv } from 'csv-parse/sync';
 import zipObject from 'lodash/zipObject.js';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 
 function parseNdjson(content) {
@@ -33,9 +33,8 @@ export function createDataFiles(dataDirectory) {
     readFeatures: (relativePath) => readRows(relativePath, (content) => JSON.parse(content).features),
     readWorkbook: (relativePath) => readRows(relativePath, parseWorkbook),
     readCsv: (relativePath, options) =>
-      readRows(
-        relativePath,
-        (content) => Papa.parse(String(content), { header: true, skipEmptyLines: true, ...options }).data,
+      readRows(relativePath, (content) =>
+        parseCsv(content, { columns: true, bom: true, relax_quotes: true, ...options }),
       ),
   };
 }

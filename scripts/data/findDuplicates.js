@@ -37,8 +37,9 @@ function canShareGroup(first, second) {
 function scorePair(first, second, distanceM) {
   if (!canShareGroup(first, second)) return 0;
   const isClose = distanceM <= SIMILAR_NAME_RADIUS_M;
+  // Each extension of a historic district is a row of its own, with its own centre.
   if (first.entry.datasetId === second.entry.datasetId)
-    return isClose || first.entry.subjectType !== 'sign' ? 1 : 0;
+    return isClose || first.normalizedTitle.endsWith(' district') ? 1 : 0;
   if (isClose && first.normalizedTitle === second.normalizedTitle) return 2;
 
   const similarity = getNameSimilarity(first.names, second.names);

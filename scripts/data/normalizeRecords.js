@@ -1,10 +1,11 @@
 // Turns a dataset's records into clean entries, or rejections that give the reason.
 import { getDataSource } from '../../domain/dataSources.js';
 import { MAX_TEXT_LENGTH, MIN_TEXT_LENGTH, MIN_TITLE_LENGTH } from '../../domain/marker.js';
-import { findRegionByName } from '../../domain/regions.js';
 import { positionSchema } from '../../domain/schemas.js';
 import { createStableId } from './stableId.js';
 import { cleanLine, cleanText } from './text/cleanText.js';
+import { cleanLocality } from './text/localities.js';
+import { createCaseRestorer } from './text/sentenceCase.js';
 import { truncateAtSentence } from './text/sentences.js';
 import { cleanTitle, hasSlur } from './text/titles.js';
 
@@ -14,14 +15,14 @@ const COORDINATE_DECIMAL_COUNT = 5;
 function findPositionFault(record, locator) {
   // Sources write 0 for an unknown coordinate.
   if (!positionSchema.safeParse(record).success || record.lat === 0) return 'no position';
-  if (!findRegionByName(record.region ?? locator.findRegion(record))) return 'outside the covered regions';
-  if (record.region && !locator.isNearRegion(record, record.region)) return 'far outside its stated region';
-  return null;
+  if (locator.resolveRegion(record, record.region)) return null;
+  return record.region ? 'far outside its stated region' : 'outside the covered regions';
 }
 
-function findContentFault({ title, text }) {
+function findContentFault({ title, text, subjectType }) {
   if (title.length < MIN_TITLE_LENGTH) return 'no title';
-  if (hasSlur(title)) return 'slur in title';
+  // A reserve's name can transcribe an Indigenous word that only resembles a slur.
+  if (subjectType !== 'territory' && hasSlur(title)) return 'slur in title';
   if (text.length < MIN_TEXT_LENGTH) return 'no text';
   return null;
 }
@@ -32,7 +33,7 @@ function normalizeUrl(url) {
 
 function buildEntry(record, dataset, locator) {
   const source = getDataSource(record.sourceId ?? dataset.sourceId);
-  const region = record.region ?? locator.findRegion(record);
+  const region = locator.resolveRegion(record, record.region);
   return {
     id: createStableId(dataset.id, record.key),
     datasetId: dataset.id,
@@ -51,7 +52,7 @@ function buildEntry(record, dataset, locator) {
     source: source.name,
     sourceUrl: normalizeUrl(record.sourceUrl) ?? source.url,
     region,
-    locality: cleanTitle(record.locality) || locator.findLocality(record, region),
+    locality: cleanLocality(record.locality) || locator.findLocality(record, region),
     isPrivateProperty: record.isPrivateProperty ?? false,
     nativeLandId: record.nativeLandId ?? null,
   };
@@ -59,9 +60,14 @@ function buildEntry(record, dataset, locator) {
 
 /** datasets/index.js describes a record. A rejection is the outcome that has a `rejectionReason`. */
 export function normalizeRecords(records, dataset, locator) {
+  const restoreCase = createCaseRestorer(records.map(({ text }) => text ?? ''));
   const acceptedKeys = new Set();
   return records.map((rawRecord) => {
-    const record = { ...rawRecord, title: cleanTitle(rawRecord.title), text: cleanText(rawRecord.text) };
+    const record = {
+      ...rawRecord,
+      title: cleanTitle(rawRecord.title),
+      text: restoreCase(cleanText(rawRecord.text)),
+    };
     const { key, title, lat, lng } = record;
     const rejectionReason =
       record.rejectionReason ??

@@ -1,6 +1,8 @@
 // Compares the names that two sources give a place. Sources differ in wording ("Gov. John Doe Home", "Doe
 // House"), while neighbours often differ only in their kind ("Bethel Church", "Bethel Cemetery").
+import { distance as getEditDistance } from 'fastest-levenshtein';
 import intersection from 'lodash/intersection.js';
+import intersectionWith from 'lodash/intersectionWith.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
@@ -9,7 +11,8 @@ import { normalizeTitle } from '../../domain/titles.js';
 const toWordSet = (words) => new Set(words.split(/\s+/));
 
 const IGNORED_WORDS = toWordSet(`the of and at in on for old former site historic historical national landmark
-  building complex no number company co dr gen general col colonel capt captain gov governor judge rev mr mrs`);
+  building complex no number company co dr gen general col colonel capt captain gov governor judge rev mr mrs marker
+  public free carnegie`);
 const KIND_WORDS =
   toWordSet(`house church cemetery school bridge district courthouse jail station lighthouse mill
   hotel theater library museum park monument farm barn store bank hall overlook center trail tower dam mine
@@ -44,6 +47,7 @@ const SYNONYMS = new Map(
 // Two names that each have one of these, or a number, must agree on it.
 const QUALIFIER_PATTERN =
   /\d|^(north|south|east|west|upper|lower|first|second|third|fourth|jr|sr|ii|iii|front|rear)$/;
+const LETTERS_PER_MISSPELLING = 5.5;
 const MIN_SHARED_WORD_RATIO = 0.6;
 
 function parseName(name) {
@@ -59,14 +63,20 @@ function parseName(name) {
   return { kindWords, properWords, qualifiers: properWords.filter((word) => QUALIFIER_PATTERN.test(word)) };
 }
 
-/** A title's main name, then each alternative name that it gives in parentheses. */
+/** A title's main name, then its alternatives: what precedes ", Town", and what is in parentheses. */
 export function parsePlaceNames(title) {
-  const alternativeNames = title.match(/(?<=\()[^)]+ [^)]+(?=\))/g) ?? [];
+  const alternativeNames = title.match(/^[^,(]+ [^,(]+(?=, [^,]+$)|(?<=\()[^)]+ [^)]+(?=\))/g) ?? [];
   return [title.replace(/\(.*?\)/g, ' '), ...alternativeNames].map(parseName);
 }
 
+/** Long words can differ by a misspelling: "Ralphsnyder" and "Ralphsynder". */
+function isSameWord(first, second) {
+  const maxEditCount = Math.floor(Math.min(first.length, second.length) / LETTERS_PER_MISSPELLING);
+  return first === second || (first[0] === second[0] && getEditDistance(first, second) <= maxEditCount);
+}
+
 function compareNames(first, second) {
-  const sharedCount = intersection(first.properWords, second.properWords).length;
+  const sharedCount = intersectionWith(first.properWords, second.properWords, isSameWord).length;
   const sharedKindCount = intersection(first.kindWords, second.kindWords).length;
   const unionCount = first.properWords.length + second.properWords.length - sharedCount;
   const kindWords = uniq([...first.kindWords, ...second.kindWords]);

@@ -1,4 +1,5 @@
 // The places of interest among the Bureau of Land Management's recreation sites.
+import { isThermalFeature } from '../text/hotSprings.js';
 import { cleanSiteName, findSiteNameFault } from '../text/siteNames.js';
 import { extractProse } from '../text/webProse.js';
 
@@ -11,7 +12,19 @@ const KINDS_BY_SUBTYPE = {
 };
 // Climbing crags are filed as overlooks and points of interest, and only their description tells.
 const CLIMBING_PATTERN = /^(climbing|bouldering)/i;
+// A trail surveyor's caption in place of a name: "Dead tree across trail".
+const SURVEY_NOTE_PATTERN = /^\S+ [a-z]{3,} [a-z]{2,}/;
 const MIN_PROSE_LENGTH = 80;
+
+function getCategory(title, prose, subtype) {
+  if (isThermalFeature(title, prose)) return 'hot_spring';
+  return subtype === 'Interpretive Site' ? 'interpretive_sign' : 'park_site';
+}
+
+function findFault(title, kind, description) {
+  if (!kind || CLIMBING_PATTERN.test(description)) return 'facility';
+  return SURVEY_NOTE_PATTERN.test(title) ? 'no distinctive name' : findSiteNameFault(title);
+}
 
 function toRecord(row) {
   const title = cleanSiteName(row['Feature Name']);
@@ -21,13 +34,13 @@ function toRecord(row) {
   return {
     key: row.GlobalID,
     title,
-    category: row['Feature Subtype'] === 'Interpretive Site' ? 'interpretive_sign' : 'park_site',
+    category: getCategory(title, prose, row['Feature Subtype']),
     text: hasProse ? prose : `The Bureau of Land Management lists this as ${kind}.`,
     textType: hasProse ? 'description' : 'listing',
     lat: Number(row.y),
     lng: Number(row.x),
     sourceUrl: row.WEB_LINK,
-    rejectionReason: !kind || CLIMBING_PATTERN.test(row.DESCRIPTION) ? 'facility' : findSiteNameFault(title),
+    rejectionReason: findFault(title, kind, row.DESCRIPTION),
   };
 }
 

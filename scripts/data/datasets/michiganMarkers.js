@@ -1,5 +1,8 @@
 // The Michigan History Center's markers.
+import uniq from 'lodash/uniq.js';
+
 import { convertHtmlToText } from '../text/cleanText.js';
+import { restoreNameOrder } from '../text/invertedNames.js';
 import { defineStateMarkers } from './stateMarkers.js';
 
 export const michiganMarkers = defineStateMarkers({
@@ -7,7 +10,8 @@ export const michiganMarkers = defineStateMarkers({
   region: 'Michigan',
   toFields: (row) => ({
     key: row.id,
-    title: convertHtmlToText(row.title),
+    // A marker has a title for each side, often the same one.
+    title: uniq(convertHtmlToText(row.title).split(' / ').map(restoreNameOrder)).join(' / '),
     // The texts mix HTML tags with plain line breaks.
     inscription: convertHtmlToText(row.text.replaceAll('\n', '<br>')),
     lat: row.lat,

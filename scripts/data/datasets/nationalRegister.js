@@ -6,22 +6,24 @@ import { describeListing } from './nationalRegisterListing.js';
 
 // Paperwork on an earlier listing. Without the note, the row merges with that listing.
 const AMENDMENT_PATTERN =
-  /[ ,-]*[([]?\b(boundary (increase|decrease|expansion|extension|revision|adjustment|amendment)|additional documentation)\b[^)\]]*[)\]]?/gi;
+  /[ ,-]*[([]?\b(boundary (increa|decrea|expansion|extension|revision|adjustment|clarification)|ad+itional documentation|amendment)[^)\]]*[)\]]?/gi;
 
 function toRecord(point, attributes = {}, summary) {
   const name = cleanLine(String(attributes['Property Name'] ?? point.name));
+  const title = restoreNameOrder(name.replace(AMENDMENT_PATTERN, ''));
+  const region = findRegionByCode(point.state)?.name;
   const record = {
     key: point.refnum,
     // Other sources cite a district's listing for any one building in it.
     registerNumber: point.resource_type === 'd' ? null : point.refnum,
-    title: restoreNameOrder(name.replace(AMENDMENT_PATTERN, '')),
+    title,
     category: 'historical_marker',
-    text: describeListing(point, attributes),
+    text: describeListing({ title, region, point, attributes }),
     textType: 'listing',
     lat: point.lat,
     lng: point.lng,
-    region: findRegionByCode(point.state)?.name,
-    locality: attributes.City?.replace(/ \(?(vicinity|independent city)\)?$/i, ''),
+    region,
+    locality: attributes.City,
     sourceUrl: attributes['External Link'] ?? `https://npgallery.nps.gov/AssetDetail/NRIS/${point.refnum}`,
     isAmendment: name.search(AMENDMENT_PATTERN) >= 0,
     rejectionReason: attributes['Restricted Address'] ? 'restricted address' : null,

@@ -2,9 +2,12 @@
 import uniq from 'lodash/uniq.js';
 
 import { formatInteger } from '../../../domain/format.js';
+import { formatCounty } from '../locator.js';
 import { formatList } from '../text/sentences.js';
 
 const RESOURCE_NAMES = { b: 'building', d: 'district', s: 'site', t: 'structure', o: 'object' };
+const NAMED_KIND_PATTERN =
+  / (Church|School|Bridge|Cemetery|Courthouse|Hotel|Library|Barn|Mill|Depot|Lighthouse)$/;
 // The areas of significance that do not read well in lower case. Null ones say nothing.
 const SIGNIFICANCE_NAMES = {
   'politics/government': 'government',
@@ -45,23 +48,30 @@ function listSignificanceNames(areasText) {
   return uniq(names.filter(Boolean));
 }
 
-/** @param attributes The listing's workbook row, or an empty object. */
-export function describeListing(point, attributes) {
-  const buildingCount = point.contributing_building_count;
-  const hasSeveralBuildings = buildingCount > 1;
-  const resourceName =
-    (hasSeveralBuildings && point.resource_type !== 'd' ? null : RESOURCE_NAMES[point.resource_type]) ??
-    'property';
-  const year = attributes['Listed Date']?.getUTCFullYear?.() ?? point.listed_year;
-  const significance = formatList(listSignificanceNames(attributes['Area of Significance']));
-  const landmarkDate = attributes['NHL Designated Date'];
+function getResourceName(title, { resource_type: type, contributing_building_count: buildingCount }) {
+  if (type !== 'd' && buildingCount > 1) return 'property';
+  return title.match(NAMED_KIND_PATTERN)?.[1].toLowerCase() ?? RESOURCE_NAMES[type] ?? 'property';
+}
 
-  return [
-    `This ${resourceName} was added to the National Register of Historic Places${year ? ` in ${year}` : ''}${significance ? ` for its significance in ${significance}` : ''}.`,
-    hasSeveralBuildings && `The listing includes ${formatInteger(buildingCount)} historic buildings.`,
+/** `attributes` is the listing's workbook row, or an empty object. */
+export function describeListing({ title, region, point, attributes }) {
+  const county = formatCounty(attributes.County, region);
+  const significance = formatList(listSignificanceNames(attributes['Area of Significance']));
+  const buildingCount = point.contributing_building_count;
+  const landmarkDate = attributes['NHL Designated Date'];
+  const joinPresent = (parts) => parts.filter(Boolean).join(' ');
+
+  const firstSentence = joinPresent([
+    `This ${getResourceName(title, point)}`,
+    county && `in ${county}`,
+    'was added to the National Register of Historic Places',
+    point.listed_year && `in ${point.listed_year}`,
+    significance && `for its significance in ${significance}`,
+  ]);
+  return joinPresent([
+    `${firstSentence}.`,
+    buildingCount > 1 && `The listing includes ${formatInteger(buildingCount)} historic buildings.`,
     landmarkDate instanceof Date &&
       `It was named a National Historic Landmark in ${landmarkDate.getUTCFullYear()}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }

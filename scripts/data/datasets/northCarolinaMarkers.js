@@ -1,5 +1,5 @@
 // North Carolina's highway historical markers.
-import { cleanLine } from '../text/cleanText.js';
+import { convertHtmlToText } from '../text/cleanText.js';
 import { defineStateMarkers } from './stateMarkers.js';
 
 export const northCarolinaMarkers = defineStateMarkers({
@@ -8,9 +8,9 @@ export const northCarolinaMarkers = defineStateMarkers({
   toFields: (row) => ({
     // `id` alone is not unique.
     key: `${row.id} ${row.markerNumber}`,
-    title: row.title,
+    title: row.title === 'Untitled marker' ? null : row.title,
     // Each text is one paragraph, wrapped as on the sign.
-    inscription: cleanLine(row.text?.replace(/-\s*\n\s*/g, '-')),
+    inscription: convertHtmlToText(row.text.replace(/-\s*\n\s*/g, '-')),
     lat: row.lat,
     lng: row.lng,
     sourceUrl: row.dncrArticleUrl ?? row.officialPageUrl,

@@ -2,6 +2,8 @@
 import { cleanLine } from '../text/cleanText.js';
 import { getPlaqueTitle } from './plaqueTitles.js';
 
+const WEB_ADDRESS_PATTERN = /(For (further|more) information,? (please )?visit:? +)?(https?:\/\/|www\.)\S+/gi;
+
 function toRecord(row) {
   return {
     key: row.id,
@@ -9,7 +11,7 @@ function toRecord(row) {
     title: getPlaqueTitle(row),
     category: 'historical_marker',
     // The file has two spaces for each line break, so four mark a paragraph.
-    text: row.inscription.split(/ {4,}/).map(cleanLine).join('\n'),
+    text: row.inscription.replace(WEB_ADDRESS_PATTERN, '').split(/ {4,}/).map(cleanLine).join('\n'),
     textType: 'inscription',
     lat: Number(row.latitude),
     lng: Number(row.longitude),

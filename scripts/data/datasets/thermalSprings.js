@@ -43,7 +43,7 @@ export const thermalSprings = {
   id: 'noaa-thermal-springs',
   sourceId: 'noaa',
   async readRecords(files) {
-    const options = { delimiter: '\t', comments: '#' };
+    const options = { delimiter: '\t', comment: '#', comment_no_infix: true };
     return (await files.readCsv('noaa-thermal-springs/ncei-thermal-springs.tsv', options)).map(toRecord);
   },
 };

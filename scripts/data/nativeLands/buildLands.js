@@ -50,7 +50,13 @@ export async function buildLands(files, layers) {
   };
 }
 
-function toTerritoryRecord(land) {
+/** A land that lies mostly in Mexico or at sea is marked on its edge, where it enters a covered region. */
+function findMarkerPosition(polygon, locator) {
+  const edgePositions = polygon.coordinates.flat(2).map(([lng, lat]) => ({ lat, lng }));
+  return [findLabelPosition(polygon), ...edgePositions].find((position) => locator.resolveRegion(position));
+}
+
+function toTerritoryRecord(land, locator) {
   return {
     key: land.id,
     subjectType: 'territory',
@@ -58,13 +64,16 @@ function toTerritoryRecord(land) {
     category: 'native_land',
     text: land.summary || NATIVE_LAND_TYPES[land.type].explanation,
     textType: 'listing',
-    ...findLabelPosition(land.polygon),
+    ...findMarkerPosition(land.polygon, locator),
     sourceId: land.sourceId,
     nativeLandId: land.id,
   };
 }
 
 /** The rejections pass through the dataset so that the report counts them. */
-export function createTerritoryDataset(lands, rejections) {
-  return { id: 'native-lands', readRecords: async () => [...lands.map(toTerritoryRecord), ...rejections] };
+export function createTerritoryDataset({ lands, rejections }, locator) {
+  return {
+    id: 'native-lands',
+    readRecords: async () => [...lands.map((land) => toTerritoryRecord(land, locator)), ...rejections],
+  };
 }

@@ -10,7 +10,7 @@ import { METERS_PER_DEGREE } from '../../../domain/geo.js';
 import { COORDINATE_PRECISION } from '../../../domain/nativeLandChunks.js';
 
 // The allowed error grows with a ring's size, so that a small reserve keeps its shape.
-const TOLERANCE_RATIO = 0.01;
+const TOLERANCE_RATIO = 0.02;
 const MIN_TOLERANCE_M = 10;
 const MIN_RING_LENGTH = 4;
 

@@ -16,22 +16,28 @@ export const convertHtmlToText = compile({
 });
 
 /**
- * Restores UTF-8 text that was decoded as Windows-1252. The last byte of a closing quotation mark has no
- * character in that encoding, so the mark cannot be converted back and is put in directly.
+ * Restores the characters that were encoded as UTF-8 and decoded as Windows-1252. The last byte of a closing
+ * quotation mark has no character in that encoding, so the mark is put in directly.
  */
 export function restoreUtf8(text) {
   return text
-    .split(/â€[\u009dﾝ]/)
-    .map((part) => iconv.encode(part, 'windows-1252').toString('utf8'))
-    .join('”');
+    .replace(/â€[\u009dﾝ]/g, '”')
+    .replace(/â€.|[ÂÃÊ]\P{ASCII}/gu, (characters) =>
+      iconv.encode(characters, 'windows-1252').toString('utf8'),
+    )
+    .replace(/Â(?=\s|$)/g, '');
 }
 
-/** Collapses all white space, line breaks included. */
+/** Collapses white space, drops invisible and decorative characters, and repairs the spacing of punctuation. */
 export function cleanLine(text) {
   return decodeHTMLStrict(text ?? '')
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .replace(/[\p{Cc}\p{Cf}\p{Co}\ufffc]/gu, '')
+    .replace(/ ?\* \* \* ?/g, ' … ')
+    .replace(/\*+|_{2,}/g, ' ')
+    .replace(/(?<=\p{Ll}{3}[.!?]|\d{4}\.)(?=\p{Lu}\p{Ll})/gu, ' ')
+    .replace(/(?<=\p{L}\.)\.(?= \p{Lu}|$)/gu, '')
     .replace(/(?<=\p{L})[´`]/gu, '’')
     .replace(/ +(?=[,;]|\.(?: |$)(?!\.))/g, '')
     .replace(/ {2,}/g, ' ')

@@ -13,3 +13,12 @@ export function addHotSpringWarning(entry) {
   const text = truncateAtSentence(removeSentences(entry.text, INVITATION_PATTERN), maxLength);
   return { ...entry, text: (text + separator + WARNING).trim() };
 }
+
+/** Whether a site that its agency files as a point of interest is a hot spring. */
+export function isThermalFeature(title, prose = '') {
+  if (/\b(hot springs?|geyser)\s*$/i.test(title)) return true;
+  return (
+    /\b(springs?|pools?)\s*$/i.test(title) &&
+    /\b((hydro|geo)?thermal|hot springs?|sinter|erupt\w*)\b/i.test(prose)
+  );
+}

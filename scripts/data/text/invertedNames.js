@@ -1,55 +1,68 @@
 // Restores the natural order of names written for an index: "Rowe, Nicholas, House".
 
-const TRAILING_PREFIX_PATTERN = /^([^,]+), (The|Old|The Old|Former|Historic|New|Site of)( \(.*\))?$/i;
-const SUFFIX_PATTERN = /^(Jr|Sr|II|III|IV|M\.? ?D|Esq)\.?$/;
-const SURNAME_PATTERN = /^((van|von|de|del|der|den|la|le|du|st\.|mc|mac|di|ten|ter|vander) )*[^\s\d]+$/i;
-// Words that show a part to be a building or a company, and so not a person's given names.
-const NON_PERSONAL_PATTERN =
-  /\b(House|Home|Homestead|Farm|Farmstead|Ranch|Cabin|Cottage|Mansion|Residence|Estate|Church|Chapel|School|Rectory|Convent|Cemetery|Building|Store|Barn|Mill|Site|District|Company|Railroad|Railway|Station|Depot|Bridge|Library|Inc)\b|\d/;
+const TRAILING_PREFIX_PATTERN =
+  /^(.+?), (The|Old|The Old|Former|Historic|New|Site of)( \(.*\)| and .*| \/ .*)?$/i;
+const SUFFIX_PATTERN = /,? (Jr\.?|Sr\.?|II|III|IV|M\.D\.|Esq\.)(?=,| and )/;
+// "Godfrey, Gen., Edward" and "Lovell, Ellen, M." have a comma inside the given names.
+const SPLIT_GIVEN_NAMES_PATTERN =
+  /,(?= [A-Z]\.,| and [^,]+,)|(?<=, (Dr|Gen|Col|Capt|Rev|Gov|Judge|Maj|Mrs)\.?),(?=[^,]+,)/g;
+const SURNAME_PATTERN =
+  /^((van|von|de|del|der|den|la|le|du|st\.|mc|mac|di|ten|ter|vander) )*[^\s\d]+( y \S+)?$/i;
+const DWELLINGS =
+  'Houses?|Home|Homestead|Farm|Farmstead|Farmhouse|Ranch|Cabin|Cottage|Mansion|Residence|Estate|Barn';
+const DWELLING_PATTERN = new RegExp(`\\b(${DWELLINGS})\\b`);
+// Words that show a part to be a building or a company, and so not a person's name.
+const NON_PERSONAL_PATTERN = new RegExp(
+  `\\b(${DWELLINGS}|Church|Chapel|School|Rectory|Convent|Cemetery|Building|Store|Mill|Site|District|Railroad|Railway|Station|Depot|Bridge|Library|Inc)\\b|\\d`,
+);
 // "Chicago, Burlington, and Quincy Depot" and "Atchison, Topeka, Santa Fe Railway" are lists.
 const LIST_END_PATTERN = /^(and|&) |\b(Railroad|Railway|RR)\b/;
+// "White, Munger and Company" lists partners; "Remick, Jerome H. and Company" is one person's firm.
+const PARTNERS_PATTERN = /^[^\s.]+ (and|&) Co/;
+const STRAY_COMMA_PATTERN = new RegExp(`,(?= (${DWELLINGS}|Building|Store)$)`);
 
-/** "Wheeler", ["John R. and Mary"], "Jr." gives "John R. and Mary Wheeler Jr.". */
-function formatPerson(surname, givenNames, suffix) {
-  return [givenNames, surname, suffix].filter(Boolean).join(' ');
+/** "Dove, Arthur--Torr, Helen, Cottage" and "Walker, J. A., House and Rogers, R. B., House". */
+function restoreTwoNames(name) {
+  const match = name.match(
+    /^([^\s,]+), ([^,]+?)(?:, (\w+))?,?( and | & |-+|\/)([^\s,-]+), ([^,]+), ([^,]+)$/,
+  );
+  if (!match) return null;
+  const [, firstSurname, firstGivenNames, firstKind, conjunction, secondSurname, secondGivenNames, kind] =
+    match;
+  if (SUFFIX_PATTERN.test(name) || NON_PERSONAL_PATTERN.test(`${firstGivenNames} ${secondGivenNames}`))
+    return null;
+  const firstName = [firstGivenNames, firstSurname, firstKind].filter(Boolean).join(' ');
+  return `${firstName}${conjunction.replace(/-+/, '–')}${secondGivenNames} ${secondSurname} ${kind}`;
 }
 
-/** "Dove, Arthur--Torr, Helen, Cottage" and "Bohn, Louis and Lee, Gertrude, House" name two people. */
-function restoreTwoNames(name) {
-  const match = name.match(/^([^\s,]+), ([^,]+?),?( and | & |-+|\/)([^\s,-]+), ([^,]+), ([^,]+)$/);
-  if (!match) return null;
-  const [, firstSurname, firstGivenNames, conjunction, secondSurname, secondGivenNames, rest] = match;
-  if (
-    SUFFIX_PATTERN.test(secondGivenNames) ||
-    NON_PERSONAL_PATTERN.test(`${firstGivenNames} ${secondGivenNames}`)
-  )
-    return null;
-  return `${firstGivenNames} ${firstSurname}${conjunction.replace(/-+/, '–')}${secondGivenNames} ${secondSurname} ${rest}`;
+/** Splits into surname, given names and the rest, supplying the comma that "Lowe, Ann House" lacks. */
+function splitName(name) {
+  const [surname, secondPart = '', ...otherParts] = name
+    .replace(SPLIT_GIVEN_NAMES_PATTERN, '')
+    .split(/, ?(?![^(]*\))/);
+  const kindIndex = secondPart.search(DWELLING_PATTERN);
+  if (kindIndex <= 0) return { surname, givenNames: secondPart, kind: otherParts.join(', ') };
+  return {
+    surname,
+    givenNames: secondPart.slice(0, kindIndex).trim(),
+    kind: [secondPart.slice(kindIndex), ...otherParts].join(', '),
+  };
 }
 
 function restoreOneName(name) {
-  const parts = name
-    .replace(/, (Jr\.|Sr\.),? (and [^,]+),/, ' $2, $1,')
-    .replace(/, (and [^,]+,)/, ' $1')
-    .split(/, ?(?![^(]*\))/);
-  const suffix = parts.slice(1, 3).find((part) => SUFFIX_PATTERN.test(part));
-  const [surname, givenNames, ...rest] = parts.filter((part) => part !== suffix);
-  if (!givenNames || !SURNAME_PATTERN.test(surname)) return null;
-
-  // "Lowe, Ann House" lacks its second comma.
-  const kindIndex = givenNames.search(NON_PERSONAL_PATTERN);
-  if (kindIndex === 0)
-    return rest.length === 0 && /^House\b/.test(givenNames) ? `${surname} ${givenNames}` : null;
-  if (kindIndex > 0) {
-    const kind = givenNames.slice(kindIndex);
-    if (!/^(House|Home|Farm|Ranch|Cabin|Cottage|Mansion|Residence|Estate|Barn)/.test(kind)) return null;
-    return `${formatPerson(surname, givenNames.slice(0, kindIndex).trim(), suffix)} ${[kind, ...rest].join(', ')}`;
-  }
-  if (rest.length === 0 || LIST_END_PATTERN.test(rest[0])) return null;
-  return `${formatPerson(surname, givenNames, suffix)} ${rest.join(', ')}`;
+  const suffix = name.match(SUFFIX_PATTERN)?.[1];
+  const { surname, givenNames, kind } = splitName(name.replace(SUFFIX_PATTERN, ''));
+  const hasLongSurname = name.endsWith(', House') && !NON_PERSONAL_PATTERN.test(surname);
+  const isPerson =
+    (SURNAME_PATTERN.test(surname) || hasLongSurname) &&
+    !NON_PERSONAL_PATTERN.test(givenNames) &&
+    !PARTNERS_PATTERN.test(givenNames);
+  if (!kind || !isPerson || LIST_END_PATTERN.test(kind)) return null;
+  return [givenNames, surname, suffix, kind].filter(Boolean).join(' ');
 }
 
 export function restoreNameOrder(name) {
-  if (TRAILING_PREFIX_PATTERN.test(name)) return name.replace(TRAILING_PREFIX_PATTERN, '$2 $1$3');
-  return restoreTwoNames(name) ?? restoreOneName(name) ?? name;
+  const [, mainName = name, prefix, remainder = ''] = name.match(TRAILING_PREFIX_PATTERN) ?? [];
+  const restoredName = restoreTwoNames(mainName) ?? restoreOneName(mainName) ?? mainName;
+  return [prefix, restoredName.replace(STRAY_COMMA_PATTERN, '')].filter(Boolean).join(' ') + remainder;
 }

@@ -1,24 +1,33 @@
 // Cleans the names in land agencies' inventories, and recognizes the rows that are not places of interest.
 import { cleanTitle } from './titles.js';
 
-const FACILITY_PATTERN = new RegExp(
-  `\\b(${[
-    'parking|car park|restrooms?|bathrooms?|toilets?|comfort station|showers?|laundry facilit\\w+|dump station',
-    'picnic|day.use|campgrounds?|camp ?sites?|camping|group camp|rv park|rest area|playground|amphitheat(er|re)',
-    'trail ?heads?|staging area|boat (launch|ramp|dock|access)|(canoe|kayak) (launch|access)|launch( ramp)?$|take.?out|marina$',
-    '(river|beach|fishing|coastal|lake) access|access( point)?$|fish cleaning|climbing area|shooting range',
-    '(bus|shuttle|trolley|tram) stop|entrance station|fee (station|booth)|pay station|ticket (office|booth)|gas station',
-    'gift shop|book ?store|park store|camp store|snack bar|vending|rentals?|atm|wi-?fi|charging station|webcam',
-    '(drinking|potable) water|(water|drinking) fountain|(bottle|water).(re)?filling|trash|recycling|dumpster',
-    'bike (rack|repair|share)|bikeshare|first aid|aed|life jacket|passport (stamp|cancellation)|pet (relief|waste)',
-  ].join('|')})\\b`,
-  'i',
-);
+function createWordPattern(alternatives) {
+  return new RegExp(`\\b(${alternatives.join('|')})\\b`, 'i');
+}
+
+const FACILITY_PATTERN = createWordPattern([
+  'parking|car park|restrooms?|bathrooms?|toilets?|outhouse|comfort station|showers?|dump station',
+  'picnic|day.use|campgrounds?|camping|group camp|rv park|rest area|playground|trail ?heads?|staging area',
+  'boat (launch|ramp|dock|access)|(canoe|kayak) (launch|access)|launch( ramp)?$|take.?out|fish cleaning',
+  '(river|beach|fishing|coastal|lake) access|access( point)?$|climbing area|shooting range|hang glid\\w+',
+  '(bus|shuttle|trolley|tram) stop|fee (station|booth)|pay station|ticket (office|booth)|charging station',
+  'gift shop|book ?store|park store|camp store|snack bar|vending|rentals?|atm|wi-?fi|webcam',
+  '(drinking|potable) water|(bottle|water).(re)?filling|trash|recycling|dumpster|bike (rack|repair|share)',
+  'bikeshare|first aid|aed|life jacket|passport (stamp|cancellation)|pet (relief|waste)',
+]);
+// These are facilities too, unless their text shows that they have a history.
+const AMENITY_PATTERN = createWordPattern([
+  'camp ?sites?|amphitheat(er|re)|marina$|(gas|service|entrance|ranger|contact) station|(water|drinking) fountain',
+  '(park|field|district|permit) (office|headquarters)|welcome (center|station)|restaurant|cafe|grill$|laundry$',
+  '(ball|sports?|soccer|athletic) ?fields?|(tennis|basketball|volleyball) courts?|golf course|swim(ming)? (area|beach)',
+  'trail (junction|fork)|fishing(?=\\))',
+]);
+const HISTORY_PATTERN = /\b(1[5-8]\d\d|19[0-6]\d)s?\b/;
 // A name made only of these does not say which place it is.
 const GENERIC_WORDS_PATTERN =
-  /\b(the|of|and|scenic|overlook|vista|view|viewpoint|viewing|point|interest|pullout|turnout|visitors?|center|contact|station|information|informative|interpretive|observation|site|sign|signs|kiosk|panel|wayside|exhibit|area|building|bench|cemetery|graveyard|monument|memorial|marker|ruins?|mound|museum|lighthouse|historic|highway|road|mp|mile|stop|trail|entrance|north|south|east|west|[a-z])\b|[^\p{L}]/giu;
+  /\b(the|of|and|scenic|overlook|vista|view|viewpoint|viewing|point|interest|pullout|turnout|visitors?|center|contact|station|information|informative|interpretive|observation|site|sign|signs|kiosk|panel|wayside|exhibit|area|building|bench|cemetery|graveyard|monument|memorial|marker|ruins?|mound|museum|lighthouse|historic|national|pass|range|tube|corrals?|kitchen|gate|rd|highway|road|mp|mile|stop|trail|entrance|north|south|east|west|[a-z])\b|[^\p{L}]/giu;
 // "FDR228VISTA", "Road538-1", "(unnamed)".
-const CODE_PATTERN = /[a-z]{2}\d|\d[a-z]{3}|_|\bunnamed\b|\bunknown\b|^fdr\w|\b[es]rma\b/i;
+const CODE_PATTERN = /[a-z]{2}\d|\d[a-z]{3}|_|\bunnamed\b|\bunknown\b|\d-\d{2}|\bfdr ?\d|^fdr\w|\b[es]rma\b/i;
 const ABBREVIATIONS = {
   interp: 'Interpretive',
   interpt: 'Interpretive',
@@ -39,18 +48,22 @@ const ABBREVIATIONS = {
   natl: 'National',
   nm: 'National Monument',
   nht: 'National Historic Trail',
+  inf: 'Infantry',
+  amph: 'Amphitheater',
+  cemetary: 'Cemetery',
   th: 'Trailhead',
   cg: 'Campground',
 };
 const ABBREVIATION_PATTERN = new RegExp(`(?<= )(${Object.keys(ABBREVIATIONS).join('|')})\\b\\.?`, 'gi');
 
-export function isFacilityName(name) {
-  return FACILITY_PATTERN.test(name);
+export function isFacility(name, prose = '') {
+  return FACILITY_PATTERN.test(name) || (AMENITY_PATTERN.test(name) && !HISTORY_PATTERN.test(prose));
 }
 
 /** Removes asset numbers and unit codes: "Bldg #712 Old Mill (CR)" becomes "Old Mill". */
 export function cleanSiteName(name) {
   const bareName = (name ?? '')
+    .replace(/^[A-Z]{4} MP [\d.]+ \w+ |^[A-Z]+-\d+(-[A-Z])? |, [A-Z]{2}( \d+)?$| \(Historic\)| - RUIN.*/g, '')
     .replace(/^(bldg|building)\.? ?#? ?[\w-]*\d[\w-]*( -)? /i, '')
     .replace(/\([A-Z\d -]{1,6}\)|# ?\d+\w?$/g, '')
     .replace(/^\s*[\w.]{1,4} - /, '')
@@ -66,7 +79,7 @@ export function cleanSiteName(name) {
 
 /** The reason to reject a row that has nothing but this name, or null. */
 export function findSiteNameFault(name) {
-  if (isFacilityName(name)) return 'facility';
+  if (isFacility(name)) return 'facility';
   if (CODE_PATTERN.test(name) || name.replace(GENERIC_WORDS_PATTERN, '') === '') return 'no distinctive name';
   return null;
 }

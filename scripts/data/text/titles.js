@@ -6,10 +6,13 @@ import { cleanLine } from './cleanText.js';
 import { truncateAtWord } from './sentences.js';
 
 const ACRONYMS = new Set(
-  `AME BBC BLM BPOE CCC CME CSA CSS DAR FDR GAR HMS IOOF JFK LBJ LDS LULAC NAACP NASA NPS OHV POW RAF RMS RNLI SS UK
+  `AME BBC BLM BPOE CCC CME CSA CSS DAR FDR GAR HMCS HMS IOOF JFK LBJ LDS LULAC NAACP NASA NPS OHV POW RAF RMS RNLI SS UK
   UNESCO US USA USAF USCG USCGC USFS USS VC VFW WPA WWI WWII YMCA YWCA`.split(/\s+/),
 );
 const ROMAN_NUMERAL_PATTERN = /^(?=..)X{0,2}(IX|IV|V?I{0,3})$/;
+// What a source's own title-casing leaves: "Peter'S", "1St", "Bank Of Troy".
+const OVER_CAPITALIZED_PATTERN =
+  /(?<=\p{Ll}['’])S\b|(?<=\d)(St|Nd|Rd|Th)\b|(?<=\p{Ll} )(Of The|Of|And)(?= )/gu;
 const SLUR_PATTERN =
   /\b(nigg(er|a)\w*|squaws?|japs?|chinks?|dagos?|redskins?|injuns?|darke?y|darkies|pickaninny|wetbacks?)\b/i;
 
@@ -17,14 +20,14 @@ export function isAcronym(word) {
   return ACRONYMS.has(word) || ROMAN_NUMERAL_PATTERN.test(word);
 }
 
-export function isUpperCase(text) {
+function isUpperCase(text) {
   return (
     /\p{Lu}{2}/u.test(text) &&
     !/\p{Ll}/u.test(text.replace(/\b(Ma?c|De|La|Le)(?=[A-Z])|\d(st|nd|rd|th)\b/g, ''))
   );
 }
 
-export function convertToTitleCase(text) {
+function convertToTitleCase(text) {
   return titleCase(text.toLowerCase())
     .replace(/\p{L}+/gu, (word) => (isAcronym(word.toUpperCase()) ? word.toUpperCase() : word))
     .replace(/\b(?:[a-z]\.){2,}|(?<=\d)(?!(?:st|nd|rd|th|s)\b)[a-z]{1,2}\b/gi, (letters) =>
@@ -43,8 +46,10 @@ function fixUpperCase(title) {
 
 export function cleanTitle(name) {
   const title = fixUpperCase(cleanLine(name))
+    .replace(OVER_CAPITALIZED_PATTERN, (letters) => letters.toLowerCase())
+    .replace(/ ?\([^)]*$|(?<=^[^(]*)\)$/g, '')
     .replace(/ ?-{2,} ?/g, '–')
-    .replace(/^["“]([^"“”]+)["”]$/, '$1')
+    .replace(/^["“']([^"“”']+)["”']$/, '$1')
     .replace(/^[\s,;:.*–-]+|[\s,;:*–-]+$/g, '')
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
   return truncateAtWord(title, MAX_TITLE_LENGTH);

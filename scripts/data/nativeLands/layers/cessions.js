@@ -41,7 +41,8 @@ function toFields({ n: number, t: historicalText, p: presentDayText, d: date }) 
     name,
     markerTitle: `Cession ${number}: ${name}`,
     summary: [
-      presentDayNames.length > 0 && `Today this land is linked to the ${formatList(presentDayNames)}.`,
+      presentDayNames.length > 0 &&
+        `The U.S. Forest Service links this cession to today’s ${formatList(presentDayNames)}.`,
       `It is area ${number} in an 1899 federal schedule of land cessions, under the date ${dateFormat.format(new Date(date))}.`,
       `In the wording of its time, that record names ${formatList(historicalNames.map((label) => `“${label}”`))}.`,
     ]

@@ -16,6 +16,6 @@ function toFields({ name: label }) {
 export const languageAreas = {
   sourceId: 'language-areas',
   path: 'native-language-areas/time-of-contact-us-ca.geojson.gz',
-  maxToleranceM: 1000,
+  maxToleranceM: 1500,
   toFields,
 };
