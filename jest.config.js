@@ -1,5 +1,7 @@
 // Two projects: `node` for code that runs on the server or in scripts, `app` for code that runs on the phone.
-const NODE_TEST_DIRECTORIES = ['domain', 'functions', 'scripts', 'rules'];
+const { availableParallelism } = require('node:os');
+
+const NODE_TEST_DIRECTORIES = ['domain', 'functions', 'scripts', 'rules', 'browser'];
 
 // Prefixes of packages that ship ES modules, Flow or JSX, which Jest must transform.
 const TRANSFORMED_PACKAGES = [
@@ -16,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'geokdbush',
+  'iconv-lite',
   'jose',
   'kdbush',
   'mimic-function',
@@ -41,6 +44,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // Jest's default on two cores is one worker, which idles while it waits for the emulators.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   testTimeout: 60_000,
   projects: [
     {

@@ -11,6 +11,7 @@ export const BASE_PORTS = {
   preview: 8082,
   // The Firebase CLI opens these for itself.
   hub: 4400,
+  logging: 4500,
   firestoreWebSocket: 9150,
   eventarc: 9299,
   tasks: 9499,

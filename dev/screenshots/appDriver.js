@@ -70,6 +70,7 @@ export function createAppDriver(page) {
     waitUntilIdle: createIdleWaiter(page),
     listInaccessibleControls: () => listInaccessibleControls(page),
     navigate: (...route) => page.evaluate((args) => window.wayside.openRoute(...args), route),
+    openDevMenu: () => page.evaluate(() => window.wayside.openDevMenu()),
     tap: (role, name) => getByRole(role, name).click(),
     fill: (name, text) => getByRole('textbox', name).or(getByRole('searchbox', name)).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),

@@ -6,7 +6,6 @@ import { pathToFileURL } from 'node:url';
 import { runPreviewSession } from './previewSession.js';
 
 export const OUTPUT_DIRECTORY = 'build/screenshots';
-const FAILURE_DIRECTORY = 'build/screenshot-failures';
 const SCENARIO_DIRECTORY = 'dev/screenshots/scenarios';
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
@@ -48,14 +47,8 @@ async function assertNoProblems(app, { expectedError }) {
 
 export function captureScenario(environment, scenario) {
   return runPreviewSession(environment, scenario, async (app) => {
-    try {
-      await scenario.run?.(app);
-      await app.waitUntilIdle();
-    } catch (error) {
-      const failurePath = `${FAILURE_DIRECTORY}/${scenario.name}.png`;
-      await app.page.screenshot({ path: failurePath });
-      throw new Error([error.message, ...app.consoleErrors, `See ${failurePath}`].join('\n'));
-    }
+    await scenario.run?.(app);
+    await app.waitUntilIdle();
     await captureThemes(app, scenario.name);
     if (scenario.hasNarrowVariant) {
       await app.page.setViewportSize(NARROW_VIEWPORT);

@@ -4,6 +4,7 @@ import { createTestAccount } from '../testAccounts.js';
 import { createAppDriver } from './appDriver.js';
 import { BUNDLE_TIMEOUT_MS, routeBundlesToCache } from './bundleCache.js';
 
+const FAILURE_DIRECTORY = 'build/screenshot-failures';
 const VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
 
@@ -46,9 +47,7 @@ export async function runPreviewSession({ browser, backend, portOffset }, option
       timeout: BUNDLE_TIMEOUT_MS,
     });
     if (!(await page.evaluate(() => 'wayside' in window))) {
-      throw new Error(
-        `The bundle failed to load; see build/servers/${portOffset}/preview.log. ${app.consoleErrors}`,
-      );
+      throw new Error(`The bundle failed to load; see build/servers/${portOffset}/preview.log.`);
     }
     await page.evaluate((device) => window.wayside.prepareDevice(device), {
       account,
@@ -61,6 +60,10 @@ export async function runPreviewSession({ browser, backend, portOffset }, option
     await page.waitForFunction(() => window.wayside.isReady());
     if (route) await app.navigate(...[route].flat());
     return await runSession(app);
+  } catch (error) {
+    const failurePath = `${FAILURE_DIRECTORY}/${options.name}.png`;
+    await page.screenshot({ path: failurePath });
+    throw new Error([error.message, ...app.consoleErrors, `See ${failurePath}`].join('\n'));
   } finally {
     await page.close();
   }

@@ -23,6 +23,7 @@ async function writeConfig({ runDirectory, ports, host }) {
     firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
     functions: { host, port: ports.functions },
     hub: { host: LOOPBACK_HOST, port: ports.hub },
+    logging: { host: LOOPBACK_HOST, port: ports.logging },
     eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
     tasks: { host: LOOPBACK_HOST, port: ports.tasks },
   });

@@ -81,7 +81,7 @@ export function createShapeLayers(map, { polygons, circles, polylines }) {
 export function createUserPositionLayer(map, position) {
   return L.marker(toLatLng(map, position), {
     icon: USER_POSITION_ICON,
-    pane: 'tooltipPane',
+    pane: 'shadowPane',
     interactive: false,
     keyboard: false,
   });
