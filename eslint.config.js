@@ -120,5 +120,7 @@ module.exports = defineConfig([
     files: ['*.config.js', 'functions/**', 'scripts/**', 'dev/**', 'bench/**', '__tests__/**'],
     languageOptions: { globals: globals.node },
   },
+  // The benchmark's own packages are installed only by `npm run bench`.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] } },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
 ]);

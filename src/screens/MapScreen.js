@@ -82,7 +82,12 @@ export function MapScreen({ route }) {
             <ViewportStatus viewportQuery={viewportQuery} />
             <View style={styles.footer}>
               <View style={styles.buttons}>
-                <IconButton icon="add" label="Submit a marker" variant="surface" onPress={startSubmission} />
+                <IconButton
+                  icon="create-outline"
+                  label="Submit a marker"
+                  variant="surface"
+                  onPress={startSubmission}
+                />
                 <IconButton
                   icon="options-outline"
                   label="Filters"

@@ -13,6 +13,8 @@ const ANIMATION_DURATION_MS = 350;
 // Android's map rejects a duration of 0.
 const REDUCED_ANIMATION_DURATION_MS = 1;
 const CLUSTER_RADIUS = 40;
+// The library computes its zoom for tiles of this size, so the radius is in points only with this extent.
+const TILE_EXTENT = 256;
 
 export function MapCanvas({
   ref,
@@ -89,6 +91,7 @@ export function MapCanvas({
         moveOnMarkerPress={false}
         clusteringEnabled={isClustered}
         radius={CLUSTER_RADIUS}
+        extent={TILE_EXTENT}
         animationEnabled={false}
         spiralEnabled={false}
         preserveClusterPressBehavior

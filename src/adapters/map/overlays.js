@@ -20,7 +20,8 @@ export function renderPin(pin, onPress) {
       image={PIN_IMAGES[pin.imageName]}
       anchor={isCluster ? CENTER_ANCHOR : BOTTOM_ANCHOR}
       // The library counts each child as one, so it must not merge pins that are already totals.
-      cluster={!isCluster}
+      // Never pass true: supercluster would take the pin for a cluster and leave it out of getLeaves.
+      cluster={isCluster ? false : undefined}
       tracksViewChanges={false}
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={pin.label}
