@@ -108,7 +108,9 @@ export const SUFFIXES = toMap({
   Hwy: 'Highway',
   Inc: 'Incorporated',
   Inf: 'Infantry',
+  Jnr: 'Junior',
   Jr: 'Junior',
+  Ln: 'Lane',
   Ltd: 'Limited',
   Mfg: 'Manufacturing',
   Mtn: 'Mountain',
@@ -122,6 +124,7 @@ export const SUFFIXES = toMap({
   'N.J': 'New Jersey',
   'N.Y': 'New York',
   Ala: 'Alabama',
+  Calif: 'California',
   Ga: 'Georgia',
   Ky: 'Kentucky',
   Md: 'Maryland',
@@ -162,11 +165,17 @@ export const DIRECTIONS = toMap({
 
 export const DISTANCE_WORDS = toSet('mi mile miles ft feet yd yds yards blk blks block blocks');
 
-export const SAINT_NAMES = toSet(`
-  Agnes Alban Andrew Ann Anne Anthony Augustine Barnabas Bernard Catherine Charles Clair Croix David Denis Edward
-  Elias Elizabeth Francis George Helen Helena Ignace James John Joseph Lawrence Louis Luke Margaret Mark Martin Mary
-  Matthew Michael Nicholas Patrick Paul Peter Petersburg Philip Stanislaus Stephen Thomas Vincent Vrain
+/** Between two names "St." is Saint, unless it follows one of these or precedes one of STRUCTURE_WORDS. */
+export const COMMON_STREET_NAMES = toSet(`
+  Broad Chestnut Church Commerce Elm Fifth First Fourth Front High Main Market Oak Pine Second State Third Walnut Water
 `);
+
+export const STRUCTURE_WORDS = toSet('Baptist Bridge Cemetery Church Historic Methodist School Station');
+
+/** After these "Co." is Company. Elsewhere it can be County, and is left as it is written. */
+export const COMPANY_WORDS = toSet(
+  '& and Bros Coal Electric Gas Insurance Iron Land Lumber Mfg Milling Mining Oil Power Railroad Railway Steel',
+);
 
 /** Capitalized, these begin a sentence and are not part of a name. */
 export const SENTENCE_OPENERS = toSet(`

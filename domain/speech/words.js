@@ -4,7 +4,9 @@ import {
   DISTANCE_WORDS,
   NUMBER_PREFIXES,
   PREFIXES,
-  SAINT_NAMES,
+  COMMON_STREET_NAMES,
+  COMPANY_WORDS,
+  STRUCTURE_WORDS,
   SENTENCE_OPENERS,
   SUFFIXES,
   UNITS,
@@ -23,14 +25,14 @@ export function parseWord(text) {
 const NO_WORD = parseWord('');
 const isCapitalized = (word) => /^[A-ZÀ-Þ]/.test(word.stem);
 const isNumber = (word) => /^[\d.½¼¾]/.test(word.stem);
+const isOrdinal = (word) => /^\d+(st|nd|rd|th)$/.test(word.text);
 const isInitial = (word) => word.hasFullStop && INITIALS_PATTERN.test(word.stem);
 const isSentenceOpener = (word) => SENTENCE_OPENERS.has(word.stem) && !isInitial(word);
 const isName = (word) => isCapitalized(word) && !isSentenceOpener(word);
-const isSaintName = ({ stem }) => SAINT_NAMES.has(stem) || SAINT_NAMES.has(stem.replace(/['’]?s$/, ''));
 
 function isStreetName(word) {
   if (word.hasFullStop || word.trailing !== '') return false;
-  return /^\d+(st|nd|rd|th)$/.test(word.stem) || (isName(word) && !/['’]s$/.test(word.stem));
+  return isOrdinal(word) || (isName(word) && !/['’]s$/.test(word.stem));
 }
 
 /** Inscriptions set in capitals write `GEN.` for `Gen.`. */
@@ -53,11 +55,13 @@ function findAbbreviation(previous, word, next) {
   const key = getAbbreviationKey(word);
   const precedesName = word.trailing === '' && isName(next);
   if (key === 'St') {
-    const isSaint = precedesName && (isSaintName(next) || !isStreetName(previous));
-    return isSaint ? asPrefix('Saint') : asSuffix('Street');
+    const isStreet =
+      isOrdinal(previous) || COMMON_STREET_NAMES.has(previous.text) || STRUCTURE_WORDS.has(next.stem);
+    return precedesName && !isStreet ? asPrefix('Saint') : asSuffix('Street');
   }
   if (key === 'Dr') return isStreetName(previous) && !precedesName ? asSuffix('Drive') : asPrefix('Doctor');
-  if (key === 'Sts' && !isSaintName(next)) return asSuffix('Streets');
+  if (key === 'Sts' && !precedesName) return asSuffix('Streets');
+  if (key === 'Co' && COMPANY_WORDS.has(previous.stem)) return asSuffix('Company');
   if (key === 'Rev' && next.stem === 'War') return asPrefix('Revolutionary');
   if (NUMBER_PREFIXES.has(key) && isNumber(next)) return asPrefix(NUMBER_PREFIXES.get(key));
   if (PREFIXES.has(key)) return asPrefix(PREFIXES.get(key));

@@ -1,0 +1,27 @@
+// The Map and its search.
+const buildScenario = (state, options) => ({ screen: 'map', state, route: 'Map', ...options });
+const searchFor = (text) => (app) => app.fill('Search markers by title', text);
+
+export const scenarios = [
+  buildScenario('default', { hasNarrowVariant: true }),
+  buildScenario('pro', {
+    login: 'pro',
+    settings: { includeInactive: true, categories: ['historical_marker'] },
+  }),
+  buildScenario('continent', { permission: 'denied' }),
+  buildScenario('loading', { serverFault: 'hanging' }),
+  buildScenario('error', { isOffline: true }),
+  buildScenario('offline', {
+    async run(app) {
+      await app.waitUntilIdle();
+      await app.setOffline(true);
+    },
+  }),
+  buildScenario('list', { run: (app) => app.tap('button', 'List markers in view') }),
+  buildScenario('filters', { run: (app) => app.tap('button', 'Filters') }),
+  buildScenario('search-results', { hasNarrowVariant: true, run: searchFor('fort') }),
+  buildScenario('search-too-short', { run: searchFor('f') }),
+  buildScenario('search-empty', { run: searchFor('zzyzx') }),
+  buildScenario('search-loading', { serverFault: ['hanging', 'searchMarkers'], run: searchFor('zzyzx') }),
+  buildScenario('search-error', { isOffline: true, run: searchFor('fort') }),
+];
