@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'd3-',
+  'entities',
   'expo',
   'firebase/',
   'flatbush',
@@ -23,6 +24,7 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
   'mimic-function',
   'p-',
+  'polylabel',
   'quick-lru',
   'react-error-boundary',
   'react-native',
@@ -30,6 +32,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'supercluster',
   'tinyqueue',
+  'title-case',
   'uuid',
   'yocto-queue',
 ];

@@ -7,42 +7,16 @@ import {
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '../../domain/geo.js';
+import { createMarkerServices } from './markerServices.js';
 import { createMemoryAdapters } from './memoryAdapters.js';
-import { createTravelServices } from './travelServices.js';
-
-const doNothing = async () => {};
-const grantPermission = async () => 'granted';
-
-/** A phone with every permission. `notifications.deliveryTimes` maps each id to the time of its delivery. */
-export function createReplayAdapters() {
-  const deliveryTimes = new Map();
-  const isPending = async (id) => deliveryTimes.get(id) > Date.now();
-  return {
-    ...createMemoryAdapters(),
-    keepAwake: { acquireLock: doNothing, releaseLock: doNothing },
-    location: {
-      getPermission: async () => ({ status: 'granted', isApproximate: false }),
-      getBackgroundPermission: grantPermission,
-      isServiceEnabled: async () => true,
-      startBackgroundUpdates: doNothing,
-      stopBackgroundUpdates: doNothing,
-    },
-    notifications: {
-      deliveryTimes,
-      getPermission: grantPermission,
-      showNotification: async ({ id, delayMs }) => void deliveryTimes.set(id, Date.now() + delayMs),
-      isPending,
-      cancelPending: async (id) => (await isPending(id)) && deliveryTimes.delete(id),
-    },
-  };
-}
+import { addTravelServices, createTravelAdapters } from './travelServices.js';
 
 /**
  * `Date.now()` returns the time of the current fix until the replay ends.
  *
  * @param options.isOffline Whether the network is cut at a fix index.
  * @param options.restartIndexes The fix indexes before which the services are recreated from storage.
- * @param options.onFix Called with the services and the fix index after each fix.
+ * @param options.onFix Called after each fix.
  */
 export function replayFixes(backend, fixes, options) {
   const getRealTime = Date.now;
@@ -60,8 +34,9 @@ async function runTrip(
   fixes,
   { alertRadiusM, isOffline = () => false, restartIndexes = [], onFix },
 ) {
-  const adapters = createReplayAdapters();
-  const launchServices = () => createTravelServices(backend, { adapters, isPro: true });
+  const adapters = { ...createMemoryAdapters(), ...createTravelAdapters() };
+  const launchServices = async () =>
+    addTravelServices(await createMarkerServices(backend, { adapters, isPro: true }));
   setTime(fixes[0].timestampMs);
   let services = await launchServices();
   await services.settings.updateSettings({ alertRadiusM });
@@ -74,7 +49,7 @@ async function runTrip(
     backend.setFault(isOffline(fixIndex) ? 'unreachable' : null);
     if (restartIndexes.includes(fixIndex)) services = await launchServices();
     await services.travel.processBackgroundFixes([fix]);
-    await onFix?.(services, fixIndex);
+    onFix?.();
   }
   backend.setFault(null);
   return {

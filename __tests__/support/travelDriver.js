@@ -10,10 +10,11 @@ import { defineLocationTask } from '../../src/adapters/locationTask.js';
 import { createNotifications } from '../../src/adapters/notifications.js';
 import { createTextToSpeech } from '../../src/adapters/textToSpeech.js';
 import { setForeground } from './device.js';
+import { createMarkerServices } from './markerServices.js';
 import { createMemoryAdapters } from './memoryAdapters.js';
 import { createMemoryBackend } from './memoryBackend.js';
 import { STARTED_AT } from './travelFactories.js';
-import { createTravelServices } from './travelServices.js';
+import { addTravelServices } from './travelServices.js';
 
 let stopServices = null;
 
@@ -49,7 +50,7 @@ function terminateServices() {
 async function launchServices(backend, { isHeadless = false, ...options }) {
   terminateServices();
   setForeground(!isHeadless);
-  const services = await createTravelServices(backend, options);
+  const services = await addTravelServices(await createMarkerServices(backend, options), options.user);
   defineLocationTask({ ...services, load: async () => {} });
   if (!isHeadless) stopServices = services.travel.start();
   await flushPromises();

@@ -1,4 +1,4 @@
-// The real travel service with the real services under it, on a memory backend. The benchmarks use it too.
+// The real travel service with the real services under it. A benchmark also runs this file in Hermes.
 import { createStore } from 'zustand/vanilla';
 
 import { createHistoryService } from '../../src/services/history/historyService.js';
@@ -6,7 +6,6 @@ import { createPositionService } from '../../src/services/position/positionServi
 import { createSettingsService } from '../../src/services/settings/settingsService.js';
 import { createSpeechService } from '../../src/services/speech/speechService.js';
 import { createTravelService } from '../../src/services/travel/travelService.js';
-import { createMarkerServices } from './markerServices.js';
 
 const SERVICE_FACTORIES = {
   settings: createSettingsService,
@@ -16,13 +15,36 @@ const SERVICE_FACTORIES = {
   travel: createTravelService,
 };
 
-/**
- * Loads the services as a background launch does. Pass the same `adapters` again to simulate a restart, and
- * change the user with `account.store.setState({ user })`.
- */
-export async function createTravelServices(backend, { adapters, isPro = false, user = null }) {
+const doNothing = async () => {};
+const grantPermission = async () => 'granted';
+
+/** A phone with every permission. `notifications.deliveryTimes` maps each id to the time of its delivery. */
+export function createTravelAdapters() {
+  const deliveryTimes = new Map();
+  const isPending = async (id) => deliveryTimes.get(id) > Date.now();
+  return {
+    keepAwake: { acquireLock: doNothing, releaseLock: doNothing },
+    location: {
+      getPermission: async () => ({ status: 'granted', isApproximate: false }),
+      getBackgroundPermission: grantPermission,
+      isServiceEnabled: async () => true,
+      startBackgroundUpdates: doNothing,
+      stopBackgroundUpdates: doNothing,
+    },
+    notifications: {
+      deliveryTimes,
+      getPermission: grantPermission,
+      showNotification: async ({ id, delayMs }) => void deliveryTimes.set(id, Date.now() + delayMs),
+      isPending,
+      cancelPending: async (id) => (await isPending(id)) && deliveryTimes.delete(id),
+    },
+  };
+}
+
+/** Loads the services as a background launch does. Change the user with `account.store.setState({ user })`. */
+export async function addTravelServices(markerServices, user = null) {
   const services = {
-    ...(await createMarkerServices(backend, { adapters, isPro })),
+    ...markerServices,
     account: { store: createStore(() => ({ user })), onAccountDeleted: () => {} },
     cities: { getNearestCity: async ({ lat }) => ({ name: `City ${lat.toFixed(2)}` }) },
   };

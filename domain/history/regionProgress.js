@@ -5,7 +5,11 @@ import { findRegionByName } from '../regions.js';
 
 /** Each marker once, whether it was passed, found on foot or both. */
 export function getVisitedMarkers({ visits, manualVisits }) {
-  return [...new Map(visits.concat(manualVisits).map(({ marker }) => [marker.id, marker])).values()];
+  const foundIds = new Set(manualVisits.map(({ marker }) => marker.id));
+  return visits
+    .filter(({ marker }) => !foundIds.has(marker.id))
+    .concat(manualVisits)
+    .map(({ marker }) => marker);
 }
 
 /** A visited marker can leave the collection, so a total is raised to the visited count. */

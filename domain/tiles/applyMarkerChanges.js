@@ -6,18 +6,9 @@ import { buildTiles } from './buildTiles.js';
 import { getTilePath } from './documents.js';
 import { buildManifestDocuments, readManifests } from './manifestDocuments.js';
 import { decodeTile } from './tileCodec.js';
-import { getMarkerKey, listKeyPrefixes } from './tileKeys.js';
+import { createTileFinder } from './tileKeys.js';
 
-/** Returns a function from a marker to the key of its tile, or else of the largest empty cell around it. */
-export function createTileFinder(entries) {
-  const splitKeys = new Set(entries.flatMap(({ key }) => listKeyPrefixes(key.slice(0, -1))));
-  return (marker) => {
-    const markerKey = getMarkerKey(marker);
-    let keyLength = 1;
-    while (splitKeys.has(markerKey.slice(0, keyLength))) keyLength += 1;
-    return markerKey.slice(0, keyLength);
-  };
-}
+export { createTileFinder };
 
 async function updateTiles({ entries, previousMarkers, markers, readDocument }) {
   const findTileKey = createTileFinder(entries);

@@ -54,3 +54,14 @@ export function isInTile(marker, tileKey) {
 export function listKeyPrefixes(key) {
   return Array.from(key, (_character, index) => key.slice(0, index + 1));
 }
+
+/** Returns a function from a marker to the key of its tile, or else of the largest empty cell around it. */
+export function createTileFinder(entries) {
+  const splitKeys = new Set(entries.flatMap(({ key }) => listKeyPrefixes(key.slice(0, -1))));
+  return (marker) => {
+    const markerKey = getMarkerKey(marker);
+    let keyLength = 1;
+    while (splitKeys.has(markerKey.slice(0, keyLength))) keyLength += 1;
+    return markerKey.slice(0, keyLength);
+  };
+}

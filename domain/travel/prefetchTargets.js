@@ -13,8 +13,8 @@ const AREA_RADIUS_M = 50_000 + AREA_LEAD_M + PREFETCH_INTERVAL_M;
 export const TEXT_RADIUS_M = 50_000;
 /** A heading over this distance follows the road's direction and not its bends. */
 export const HEADING_BASELINE_M = 4000;
-const TEXT_COUNT = 30;
-const HEADING_SPREAD_DEGREES = 30;
+const TEXT_COUNT = 50;
+const HEADING_SPREAD_DEGREES = 20;
 
 const PLAN_FIX_SPACING_M = 250;
 

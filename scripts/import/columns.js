@@ -1,4 +1,5 @@
 // Maps the column names and JSON keys that people use to Marker fields.
+import memoize from 'lodash/memoize.js';
 
 // Names are lower case without punctuation. When a row has several, the first with a value is used.
 const COLUMN_NAMES_BY_FIELD = {
@@ -28,12 +29,12 @@ const FIELD_ENTRIES = Object.entries(COLUMN_NAMES_BY_FIELD);
 const REQUIRED_FIELDS = ['title', 'lat', 'lng'];
 
 /** "Latitude (minus=S)" is "latitude". */
-function normalizeColumnName(columnName) {
-  return columnName
+const normalizeColumnName = memoize((columnName) =>
+  columnName
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/\(.*\)|[^a-z0-9]/g, '');
-}
+    .replace(/\(.*\)|[^a-z0-9]/g, ''),
+);
 
 export function isBlank(value) {
   return value === undefined || value === null || (typeof value === 'string' && value.trim() === '');

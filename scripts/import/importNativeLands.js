@@ -18,7 +18,11 @@ export async function importNativeLands({ firestore, nativeLands, onProgress }) 
     const writes = snapshots
       .map((snapshot, index) => ({ snapshot, fields: toDocument(batch[index]) }))
       .filter(({ snapshot, fields }) => !isEqual(snapshot.data(), fields));
-    await Promise.all(writes.map(({ snapshot, fields }) => snapshot.ref.set(fields)));
+    const writer = firestore.bulkWriter();
+    await Promise.all([
+      ...writes.map(({ snapshot, fields }) => writer.set(snapshot.ref, fields)),
+      writer.close(),
+    ]);
     completedCount += batch.length;
     writtenCount += writes.length;
     onProgress({ stage: 'Writing native lands', completedCount, totalCount: nativeLands.length });

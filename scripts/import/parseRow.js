@@ -38,7 +38,9 @@ function buildListingText({ category, erectedYear, erectedBy }, location) {
 function findPositionFault({ lat, lng }, statedRegion, { findRegion }) {
   if (lat === 0 && lng === 0) return 'position 0, 0 stands for a missing position';
   const isInRegion = (position) => findRegion(position) === statedRegion;
-  if (statedRegion && lng > 0 && !isInRegion({ lat, lng }) && isInRegion({ lat, lng: -lng })) {
+  // The United Kingdom and Alaska have longitudes of both signs, near 0 and near 180.
+  const isSignSuspect = lng > 10 && lng < 170;
+  if (statedRegion && isSignSuspect && !isInRegion({ lat, lng }) && isInRegion({ lat, lng: -lng })) {
     return `lng must be negative in ${statedRegion}, received ${lng}`;
   }
   return null;

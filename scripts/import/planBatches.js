@@ -4,10 +4,17 @@ import sortBy from 'lodash/sortBy.js';
 import { createTileFinder } from '../../domain/tiles/applyMarkerChanges.js';
 import { getMarkerKey } from '../../domain/tiles/tileKeys.js';
 
-// A transaction may write 10 MiB, counting index entries. The rest is left for the manifests.
-const MAX_BATCH_BYTES = 7_000_000;
-const INDEX_BYTES_PER_MARKER = 5000;
-const BYTES_PER_TILE = 150_000;
+// A commit may have 10 MiB with its index entries, and in the emulator 4 MiB without them. These limits leave
+// room for the manifests and for the tiles that a batch adds.
+const MAX_BATCH_MARKER_COUNT = 1000;
+const MAX_BATCH_BYTES = 2_000_000;
+const BYTES_PER_TILE = 100_000;
+
+function isFull({ markers, tileKeys, byteCount }) {
+  return (
+    markers.length === MAX_BATCH_MARKER_COUNT || byteCount + tileKeys.size * BYTES_PER_TILE >= MAX_BATCH_BYTES
+  );
+}
 
 /**
  * @param changes `[{ previousMarker, marker }]`.
@@ -15,7 +22,6 @@ const BYTES_PER_TILE = 150_000;
  */
 export function planBatches(changes, tileEntries) {
   const findTileKey = createTileFinder(tileEntries);
-  const isFull = (batch) => batch.byteCount + batch.tileKeys.size * BYTES_PER_TILE >= MAX_BATCH_BYTES;
   const batches = [];
   for (const { previousMarker, marker } of sortBy(changes, (change) => getMarkerKey(change.marker))) {
     if (batches.length === 0 || isFull(batches.at(-1))) {
@@ -25,7 +31,7 @@ export function planBatches(changes, tileEntries) {
     batch.markers.push(marker);
     batch.tileKeys.add(findTileKey(marker));
     if (previousMarker) batch.tileKeys.add(findTileKey(previousMarker));
-    batch.byteCount += Buffer.byteLength(JSON.stringify(marker)) + INDEX_BYTES_PER_MARKER;
+    batch.byteCount += Buffer.byteLength(JSON.stringify(marker));
   }
   return batches.map(({ markers }) => markers);
 }

@@ -2,25 +2,37 @@
 // the same markers from the old chunks and the update query, at the cost of more reads.
 import chunk from 'lodash/chunk.js';
 
+import { groupBy } from '../../domain/collections.js';
 import { buildChunks, publishChunks } from '../../domain/regionChunks/buildChunks.js';
 import { readManifests } from '../../domain/tiles/manifestDocuments.js';
 import {
   createDocumentReader,
   readConsistently,
+  readTiles,
   writeDocuments,
 } from '../../functions/src/collection/derivedDocuments.js';
-import { toMarker } from '../../functions/src/collection/markerDocument.js';
+import { getMarkerReference, toMarker } from '../../functions/src/collection/markerDocument.js';
 
-// The most values that Firestore allows in an `in` filter.
-const REGIONS_PER_QUERY = 30;
+const READ_BATCH_SIZE = 1000;
 
-async function readMarkersByRegion(firestore, regionNames) {
-  const markersByRegion = new Map(regionNames.map((name) => [name, []]));
-  for await (const snapshot of firestore.collection('markers').where('region', 'in', regionNames).stream()) {
-    const marker = toMarker(snapshot);
-    markersByRegion.get(marker.region).push(marker);
+/** The tiles list a region's markers; a query for them would scan the whole collection in the emulator. */
+async function listStaleRegions(readDocument) {
+  const { tileEntries, regionEntries } = await readManifests(readDocument);
+  const staleEntries = regionEntries.filter(({ builtAt, updatedAt }) => builtAt !== updatedAt);
+  if (staleEntries.length === 0) return [];
+  const summaries = (await readTiles(tileEntries, readDocument)).flat();
+  const summariesByRegion = groupBy(summaries, ({ region }) => region);
+  return staleEntries.map((entry) => ({ ...entry, summaries: summariesByRegion.get(entry.name) ?? [] }));
+}
+
+async function readRegionMarkers(firestore, { name, summaries }) {
+  const markers = [];
+  for (const batch of chunk(summaries, READ_BATCH_SIZE)) {
+    const snapshots = await firestore.getAll(...batch.map(({ id }) => getMarkerReference(firestore, id)));
+    markers.push(...snapshots.map(toMarker));
   }
-  return markersByRegion;
+  // A moderator may have moved a marker since the tiles were read.
+  return markers.filter(({ region }) => region === name);
 }
 
 async function rebuildRegion(firestore, { name, updatedAt }, markers) {
@@ -35,17 +47,10 @@ async function rebuildRegion(firestore, { name, updatedAt }, markers) {
 
 /** Resolves to the number of regions rebuilt. */
 export async function rebuildRegions({ firestore, onProgress }) {
-  const { regionEntries } = await readConsistently(firestore, readManifests);
-  const staleEntries = regionEntries.filter(({ builtAt, updatedAt }) => builtAt !== updatedAt);
-  let completedCount = 0;
-  for (const entries of chunk(staleEntries, REGIONS_PER_QUERY)) {
-    const regionNames = entries.map(({ name }) => name);
-    const markersByRegion = await readMarkersByRegion(firestore, regionNames);
-    for (const entry of entries) {
-      await rebuildRegion(firestore, entry, markersByRegion.get(entry.name));
-      completedCount += 1;
-      onProgress({ stage: 'Building regions', completedCount, totalCount: staleEntries.length });
-    }
+  const regions = await readConsistently(firestore, listStaleRegions);
+  for (const [regionIndex, region] of regions.entries()) {
+    await rebuildRegion(firestore, region, await readRegionMarkers(firestore, region));
+    onProgress({ stage: 'Building regions', completedCount: regionIndex + 1, totalCount: regions.length });
   }
-  return completedCount;
+  return regions.length;
 }

@@ -1,4 +1,5 @@
 // Validates the fields of one imported row, which arrive as text from CSV and as any type from JSON.
+import memoize from 'lodash/memoize.js';
 import { stripVTControlCharacters } from 'node:util';
 import { z } from 'zod';
 
@@ -26,15 +27,13 @@ function cleanText(text) {
   return stripVTControlCharacters(text)
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/[^\P{Cc}\n]/gu, '')
     .trim();
 }
 
 /** The key under which spellings of one label are equal: "Park Site" and "park_site". */
-export function foldLabel(label) {
-  return foldTitle(String(label).normalize('NFKC'));
-}
+export const foldLabel = memoize((label) => foldTitle(String(label).normalize('NFKC')));
 
 function createTextSchema({ minLength = 1, maxLength, isMultiline = false }) {
   const message = `must be text of ${minLength} to ${maxLength} characters`;

@@ -1,18 +1,24 @@
 // Reads the current owner's history.
 import { useStore } from 'zustand';
 
+import { getVisitedMarkers } from '../../domain/history/regionProgress.js';
 import { useServices } from './useServices.js';
 
-// One Set serves every list on screen, because building it takes milliseconds for a large history.
-const visitedIdsCache = new WeakMap();
-
-function selectVisitedIds({ visits, manualVisits }) {
-  if (visitedIdsCache.get(visits)?.manualVisits !== manualVisits) {
-    const visitedIds = new Set(visits.concat(manualVisits).map(({ marker }) => marker.id));
-    visitedIdsCache.set(visits, { manualVisits, visitedIds });
-  }
-  return visitedIdsCache.get(visits).visitedIds;
+/**
+ * Returns a selector that runs `derive(visitedMarkers)` once per change for all components, because that takes
+ * milliseconds for a large history.
+ */
+export function createVisitedMarkersSelector(derive) {
+  const cache = new WeakMap();
+  return ({ visits, manualVisits }) => {
+    if (cache.get(visits)?.manualVisits !== manualVisits) {
+      cache.set(visits, { manualVisits, result: derive(getVisitedMarkers({ visits, manualVisits })) });
+    }
+    return cache.get(visits).result;
+  };
 }
+
+const selectVisitedIds = createVisitedMarkersSelector((markers) => new Set(markers.map(({ id }) => id)));
 
 export function useHistory(selector) {
   return useStore(useServices().history.store, selector);
@@ -20,7 +26,9 @@ export function useHistory(selector) {
 
 /** Whether an empty list may still fill, from the device or from the server. */
 export function useIsHistoryLoading() {
-  return useHistory(({ isLoading, syncStatus }) => isLoading || syncStatus === 'syncing');
+  return useHistory(
+    ({ isLoading, syncStatus, hasSynced }) => isLoading || (syncStatus === 'syncing' && !hasSynced),
+  );
 }
 
 export function useVisitedIds() {

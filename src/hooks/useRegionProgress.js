@@ -3,20 +3,24 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { buildRegionProgress, getVisitedMarkers } from '../../domain/history/regionProgress.js';
+import { buildRegionProgress } from '../../domain/history/regionProgress.js';
 import { DEFAULT_FILTER } from '../../domain/marker.js';
-import { useHistory, useVisitedIds } from './useHistory.js';
+import { createVisitedMarkersSelector, useHistory, useVisitedIds } from './useHistory.js';
 import { useCollectionRevision } from './useMarkerQueries.js';
 import { useServices } from './useServices.js';
 
+const selectRegionProgress = createVisitedMarkersSelector((visitedMarkers) => ({
+  visitedMarkers,
+  regions: buildRegionProgress(visitedMarkers),
+}));
+
 /** Returns `{ visitedMarkers, regions }`. Without `regionTotals`, `regions` holds only the visited ones. */
 export function useRegionProgress(regionTotals) {
-  const visits = useHistory((state) => state.visits);
-  const manualVisits = useHistory((state) => state.manualVisits);
+  const progress = useHistory(selectRegionProgress);
   return useMemo(() => {
-    const visitedMarkers = getVisitedMarkers({ visits, manualVisits });
-    return { visitedMarkers, regions: buildRegionProgress(visitedMarkers, regionTotals) };
-  }, [visits, manualVisits, regionTotals]);
+    if (!regionTotals) return progress;
+    return { ...progress, regions: buildRegionProgress(progress.visitedMarkers, regionTotals) };
+  }, [progress, regionTotals]);
 }
 
 export function useRegionTotals() {

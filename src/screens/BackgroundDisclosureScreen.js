@@ -18,7 +18,7 @@ const FACTS = [
   {
     icon: 'notifications-outline',
     title: 'Alerts in any app',
-    subtitle: 'Keep your directions on screen, or lock the phone.',
+    subtitle: 'Use your maps app, or lock the phone.',
   },
   { icon: 'timer-outline', title: 'Only during a trip', subtitle: 'Tracking stops when the trip ends.' },
   {

@@ -13,7 +13,7 @@ import { UpcomingMarkerCard } from '../components/travel/UpcomingMarkerCard.js';
 import { useSurroundingMarkers, useUpcomingMarker } from '../hooks/useDrivingMarkers.js';
 import { useEndTrip } from '../hooks/useEndTrip.js';
 import { usePosition } from '../hooks/usePosition.js';
-import { useActiveSession } from '../hooks/useTravel.js';
+import { useActiveSession, useTravelNotice } from '../hooks/useTravel.js';
 import { RADII, SPACING, TOUCH_TARGET } from '../theme/layout.js';
 import { useStyles } from '../theme/ThemeProvider.js';
 
@@ -26,6 +26,7 @@ function DrivingArea({ session }) {
   const position = usePosition();
   const markers = useSurroundingMarkers(session);
   const upcomingMarker = useUpcomingMarker(session, markers);
+  const hasNotice = useTravelNotice() !== null;
   const latestFix = session.tracking.recentFixes.at(-1);
   const mapCenter = latestFix ?? position;
   const mapPadding = { top: cardsHeight, bottom: CONTROLS_OFFSET + TOUCH_TARGET.driving };
@@ -38,7 +39,9 @@ function DrivingArea({ session }) {
         onLayout={(event) => setCardsHeight(Math.round(event.nativeEvent.layout.height))}
         style={[styles.cards, { paddingTop: insets.top + SPACING.sm }]}
       >
-        <UpcomingMarkerCard upcomingMarker={upcomingMarker} hasFix={Boolean(latestFix)} />
+        {(upcomingMarker || !hasNotice) && (
+          <UpcomingMarkerCard upcomingMarker={upcomingMarker} hasFix={Boolean(latestFix)} />
+        )}
         <TravelNotice />
       </View>
       <DrivingControls />

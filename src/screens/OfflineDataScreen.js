@@ -1,7 +1,7 @@
 // Offline data: finds, downloads, updates and deletes regions.
 import sumBy from 'lodash/sumBy.js';
 import { useEffect, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { FEATURES } from '../../domain/access.js';
 import { formatMegabytes } from '../../domain/format.js';
@@ -41,7 +41,7 @@ function ListNotice({ items, isOnline }) {
     <Banner
       icon="cloud-download-outline"
       title="Nothing downloaded yet"
-      message="Download the places you’ll drive through. Their stories, search and alerts then work with no signal."
+      message="Download where you’ll drive. Stories, search and alerts then work with no signal."
       style={styles.notice}
     />
   );
@@ -97,17 +97,16 @@ function OfflineData() {
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <RegionRow item={item} isOnline={isOnline} {...actions} />}
         renderSectionHeader={({ section }) => <SectionHeader title={getSectionTitle(section)} isMinor />}
-        ListHeaderComponent={<ListNotice items={items} isOnline={isOnline} />}
+        ListHeaderComponent={query === '' ? <ListNotice items={items} isOnline={isOnline} /> : null}
         ListFooterComponent={
-          <View style={styles.notice}>
-            <ListState
-              listQuery={listQuery}
-              isEmpty={sections.length === 0}
-              query={query}
-              onClearQuery={() => setQuery('')}
-            />
-          </View>
+          <ListState
+            listQuery={listQuery}
+            isEmpty={sections.length === 0}
+            query={query}
+            onClearQuery={() => setQuery('')}
+          />
         }
+        ListFooterComponentStyle={styles.state}
         initialNumToRender={20}
         stickySectionHeadersEnabled={false}
         automaticallyAdjustKeyboardInsets
@@ -129,6 +128,7 @@ export function OfflineDataScreen() {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.screen, marginTop: SPACING.lg, marginBottom: SPACING.xs },
-  list: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
+  state: { flexGrow: 1, marginTop: SPACING.md },
+  list: { flexGrow: 1, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.lg },
   notice: { marginTop: SPACING.md },
 });

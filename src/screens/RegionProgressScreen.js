@@ -38,9 +38,9 @@ function EmptyState() {
     <StateMessage
       icon="flag-outline"
       caption="No stamps yet"
-      title="Every state has"
-      emphasis="a stamp."
-      message="Pass a marker in Travel Mode, or tap “I found it” when you stop at one."
+      title="Collect"
+      emphasis="every state."
+      message="Drive past a marker in Travel Mode, or find one on foot, to earn its state’s stamp."
       action={{ label: 'Open the map', onPress: () => openTab('Map') }}
     />
   );

@@ -13,12 +13,14 @@ import { SectionHeader } from '../components/common/SectionHeader.js';
 import { StatisticsRow } from '../components/common/StatisticsRow.js';
 import { ListSkeleton } from '../components/feedback/Skeleton.js';
 import { StateMessage } from '../components/feedback/StateMessage.js';
+import { SyncStatusBanner } from '../components/history/SyncStatusBanner.js';
 import { ActiveTripCard } from '../components/travel/ActiveTripCard.js';
 import { TripRow } from '../components/travel/TripRow.js';
 import { useHistory, useSessions } from '../hooks/useHistory.js';
 import { useSetting } from '../hooks/useSettings.js';
 import { useStartTrip } from '../hooks/useStartTrip.js';
 import { useIsTraveling } from '../hooks/useTravel.js';
+import { useUser } from '../hooks/useUser.js';
 import { SPACING } from '../theme/layout.js';
 
 const HEADLINE = <Headline caption="On the road" text="Trips" />;
@@ -36,6 +38,7 @@ function TripTotals({ summaries }) {
 }
 
 export function TripsScreen({ navigation }) {
+  const user = useUser();
   const sessions = useSessions();
   const isLoading = useHistory((state) => state.isLoading);
   const isTraveling = useIsTraveling();
@@ -79,6 +82,7 @@ export function TripsScreen({ navigation }) {
   const header = (
     <View style={styles.header}>
       {HEADLINE}
+      {user && <SyncStatusBanner />}
       {isTraveling ? <ActiveTripCard /> : <TripTotals summaries={pastSessions} />}
       <View style={styles.actions}>
         {!isTraveling && <Button {...startAction} style={styles.action} />}

@@ -73,13 +73,11 @@ function blockContributor({ backend, account }) {
 function addRecords({ backend, account }, collectionPath, records) {
   return Promise.all(
     records.map((record, index) =>
-      backend.firestore
-        .doc(`${collectionPath}/${randomUUID()}`)
-        .set({
-          ...record,
-          userId: account.uid,
-          createdAt: new Date(Date.now() - (2 + index * 50) * HOUR_MS),
-        }),
+      backend.firestore.doc(`${collectionPath}/${randomUUID()}`).set({
+        ...record,
+        userId: account.uid,
+        createdAt: new Date(Date.now() - (2 + index * 50) * HOUR_MS),
+      }),
     ),
   );
 }

@@ -52,9 +52,20 @@ async function openNoteEditor(app, note) {
   await app.fill('Private note', note);
 }
 
-const saved = { screen: 'saved', route: 'Saved', login: 'pro' };
-const manageData = { screen: 'manage-data', route: 'ManageData', login: 'pro', prepare: addHistory };
-const regionProgress = { screen: 'region-progress', route: 'RegionProgress', prepare: addHistory };
+/** Opens the scenario's screen in the Profile tab, where users reach it. */
+function openFromProfile({ profileRoute, ...scenario }) {
+  if (!profileRoute) return scenario;
+  async function run(app) {
+    await app.waitForText('Passport');
+    await app.navigate(profileRoute);
+    await scenario.run?.(app);
+  }
+  return { ...scenario, route: 'Profile', run };
+}
+
+const saved = { screen: 'saved', profileRoute: 'Saved', login: 'pro' };
+const manageData = { screen: 'manage-data', profileRoute: 'ManageData', login: 'pro', prepare: addHistory };
+const regionProgress = { screen: 'region-progress', profileRoute: 'RegionProgress', prepare: addHistory };
 const manualVisit = { screen: 'manual-visit', route: ['MarkerDetail', { markerId: capitol.id }] };
 
 export const scenarios = [
@@ -79,7 +90,7 @@ export const scenarios = [
   { ...regionProgress, state: 'loading', prepare: undefined, login: 'member', serverFault: 'hanging' },
   { ...regionProgress, state: 'offline', isOffline: true },
   { ...regionProgress, state: 'no-location', permission: 'denied' },
-  { ...regionProgress, state: 'preview', route: 'Profile', login: 'pro', hasNarrowVariant: true },
+  { ...regionProgress, state: 'preview', profileRoute: 'Profile', login: 'pro', hasNarrowVariant: true },
 
   { ...manualVisit, state: 'prompt', run: (app) => app.scrollToText('I found it') },
   { ...manualVisit, state: 'note', run: (app) => openNoteEditor(app, NOTE) },
@@ -101,4 +112,4 @@ export const scenarios = [
       await app.scrollToText('Edit note');
     },
   },
-];
+].map(openFromProfile);

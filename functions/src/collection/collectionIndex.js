@@ -3,34 +3,34 @@
 import pLimit from 'p-limit';
 
 import { createSearchIndex } from '../../../domain/search.js';
-import { getTilePath, VERSIONS_PATH } from '../../../domain/tiles/documents.js';
+import { VERSIONS_PATH } from '../../../domain/tiles/documents.js';
 import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
-import { decodeTile } from '../../../domain/tiles/tileCodec.js';
-import { readConsistently } from './derivedDocuments.js';
+import { readConsistently, readTiles } from './derivedDocuments.js';
 
 /** The largest collection whose index fits INDEX_RUNTIME_OPTIONS; see docs/performance.md. */
 export const MAX_COLLECTION_MARKER_COUNT = 300_000;
 export const INDEX_RUNTIME_OPTIONS = { memory: '512MiB' };
-const TILE_READ_CONCURRENCY = 32;
 
 export function createCollectionIndex(firestore) {
   const runExclusively = pLimit(1);
   let loadedVersion;
   let tilesByKey = new Map();
 
-  async function loadTile({ key, version }, readDocument) {
-    if (tilesByKey.get(key)?.version === version) return tilesByKey.get(key);
-    return { key, version, index: createSearchIndex(decodeTile(await readDocument(getTilePath(key)))) };
-  }
-
   async function loadChangedTiles(readDocument) {
     const version = (await readDocument(VERSIONS_PATH))?.version;
     if (version === loadedVersion) return;
     const { tileEntries } = await readManifests(readDocument);
-    const tiles = await pLimit(TILE_READ_CONCURRENCY).map(tileEntries, (entry) =>
-      loadTile(entry, readDocument),
+    const changedEntries = tileEntries.filter(
+      (entry) => tilesByKey.get(entry.key)?.version !== entry.version,
     );
-    tilesByKey = new Map(tiles.map((tile) => [tile.key, tile]));
+    const changedTiles = await readTiles(changedEntries, readDocument);
+    changedEntries.forEach((entry, entryIndex) => {
+      tilesByKey.set(entry.key, {
+        version: entry.version,
+        index: createSearchIndex(changedTiles[entryIndex]),
+      });
+    });
+    tilesByKey = new Map(tileEntries.map(({ key }) => [key, tilesByKey.get(key)]));
     loadedVersion = version;
   }
 

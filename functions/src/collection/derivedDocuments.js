@@ -1,4 +1,10 @@
 // Connects the tile, manifest and chunk code in domain/ to Firestore.
+import pLimit from 'p-limit';
+
+import { getTilePath } from '../../../domain/tiles/documents.js';
+import { decodeTile } from '../../../domain/tiles/tileCodec.js';
+
+const TILE_READ_CONCURRENCY = 32;
 
 /** Returns a function that resolves a path to the document's fields, or to null. */
 export function createDocumentReader({ firestore, transaction }) {
@@ -21,4 +27,10 @@ export function readConsistently(firestore, readData) {
       readOnly: true,
     },
   );
+}
+
+/** Resolves to one list of summaries per manifest entry. */
+export function readTiles(tileEntries, readDocument) {
+  const readTile = async ({ key }) => decodeTile(await readDocument(getTilePath(key)));
+  return pLimit(TILE_READ_CONCURRENCY).map(tileEntries, readTile);
 }

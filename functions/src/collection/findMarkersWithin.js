@@ -1,10 +1,8 @@
 // Finds the markers around a position by reading the few tiles that can hold them.
 import { getBoundsAround, getDistanceM } from '../../../domain/geo.js';
 import { intersectsBounds } from '../../../domain/tiles/bounds.js';
-import { getTilePath } from '../../../domain/tiles/documents.js';
 import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
-import { decodeTile } from '../../../domain/tiles/tileCodec.js';
-import { readConsistently } from './derivedDocuments.js';
+import { readConsistently, readTiles } from './derivedDocuments.js';
 
 /** Resolves to marker summaries of every status, nearest first. */
 export function findMarkersWithin({ firestore, origin, radiusM }) {
@@ -12,9 +10,9 @@ export function findMarkersWithin({ firestore, origin, radiusM }) {
   return readConsistently(firestore, async (readDocument) => {
     const { tileEntries } = await readManifests(readDocument);
     const nearbyEntries = tileEntries.filter((entry) => intersectsBounds(entry.bounds, bounds));
-    const tiles = await Promise.all(nearbyEntries.map(({ key }) => readDocument(getTilePath(key))));
+    const tiles = await readTiles(nearbyEntries, readDocument);
     return tiles
-      .flatMap(decodeTile)
+      .flat()
       .filter((marker) => getDistanceM(origin, marker) <= radiusM)
       .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
   });

@@ -4,7 +4,7 @@ import { removeSentences } from '../text/sentences.js';
 
 // The model's notes on its own research: "What stands there now was not checked."
 const RESEARCH_NOTE =
-  '\\b((was|were|has|have) not (been )?(checked|read|found|confirmed|verified|looked up|researched)|(sources?|pages?) read)\\b';
+  '\\b((was|were|has|have) not (been )?(checked|read|found|confirmed|verified|looked up|researched)|not checked|not (found|opened|reconciled|settled) here|(sources?|pages?) read)\\b';
 const RESEARCH_CLAUSE_PATTERN = new RegExp(
   `; [^.;]*${RESEARCH_NOTE}[^.;]*| \\([^()]*not (checked|read)[^()]*\\)`,
   'g',

@@ -35,12 +35,15 @@ function toRecord(place, historyText) {
   const kind = isFormer ? 'is a historical place' : 'is a community';
   const county = formatCounty(place.county_name, place.state_name);
   const history = removeSentences(cleanLine(historyText.replace(CITATION_PATTERN, '')), EDITORIAL_PATTERN);
+  const introduction = history.startsWith(`${name} was `)
+    ? ''
+    : `${name} ${kind} in ${county ?? place.state_name}. `;
   return {
     key: place.feature_id,
     subjectType: 'settlement',
     title: name,
     category: 'historical_marker',
-    text: `${name} ${kind} in ${county ?? place.state_name}. ${endSentence(completeFirstSentence(history))}`,
+    text: introduction + endSentence(completeFirstSentence(history)),
     textType: history.length < MIN_NARRATIVE_LENGTH ? 'listing' : 'description',
     lat: Number(place.prim_lat_dec),
     lng: Number(place.prim_long_dec),

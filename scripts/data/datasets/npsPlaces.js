@@ -10,6 +10,10 @@ import { listPublicDomainPhotos } from './npsPhotos.js';
 
 const SIGN_PATTERN = /\b(waysides?|exhibits?|panels?|interpretive signs?)\b|\[sign\]/i;
 const MIN_PROSE_LENGTH = 50;
+const MIN_TRANSLATION_LENGTH = 150;
+// Some pages lost the spaces at their line ends: "the armory atHarpers Ferry,where".
+const JOINED_WORDS_PATTERN = / [a-z]{2,}[A-Z\d]|[a-z],[a-z]/g;
+const MAX_JOINED_WORD_COUNT = 2;
 // A paragraph on this many pages is a park's standing notice, not the story of one place.
 const BOILERPLATE_PAGE_COUNT = 8;
 
@@ -22,6 +26,20 @@ function removeParkCodes(title) {
     .replace(/(?<=wayside) #\w+$/i, '');
 }
 
+function isReadable(prose) {
+  return (
+    prose.length >= MIN_PROSE_LENGTH &&
+    (prose.match(JOINED_WORDS_PATTERN)?.length ?? 0) <= MAX_JOINED_WORD_COUNT
+  );
+}
+
+function findFault(title, prose) {
+  if (!prose) return findSiteNameFault(title);
+  if (isFacility(title, prose)) return 'facility';
+  // Some parks repeat each page in other languages, which the English voice cannot read.
+  return prose.length > MIN_TRANSLATION_LENGTH && !/\b(the|and)\b/i.test(prose) ? 'not in English' : null;
+}
+
 function getCategory(title, tags, prose) {
   if (SIGN_PATTERN.test(title)) return 'interpretive_sign';
   if (isThermalFeature(title, prose)) return 'hot_spring';
@@ -30,13 +48,10 @@ function getCategory(title, tags, prose) {
 
 function toRecord(row, bodyProse) {
   const title = removeParkCodes(restoreUtf8(row.title));
-  const prose = [bodyProse, extractProse(row.listingDescription)].find(
-    (text) => text.length >= MIN_PROSE_LENGTH,
-  );
+  const prose = [bodyProse, extractProse(row.listingDescription)].find(isReadable);
   const category = getCategory(row.title, row.tags, prose);
   const parkName = row.relatedParks[0]?.fullName;
   const kind = category === 'interpretive_sign' ? 'an interpretive sign' : 'a point of interest';
-  const proseFault = isFacility(title, prose) ? 'facility' : null;
   return {
     key: row.id,
     subjectType: SIGN_PATTERN.test(row.title) ? 'sign' : 'place',
@@ -51,7 +66,7 @@ function toRecord(row, bodyProse) {
     sourceUrl: row.url,
     photos: listPublicDomainPhotos(row.images),
     status: Number(row.isMapPinHidden) && !Number(row.isOpenToPublic) ? 'hidden' : 'active',
-    rejectionReason: prose ? proseFault : findSiteNameFault(title),
+    rejectionReason: findFault(title, prose),
   };
 }
 

@@ -9,7 +9,7 @@ export const pennsylvaniaMarkers = defineStateMarkers({
   toFields: (row) => ({
     // The file has no ids, and many markers share a name.
     key: [row.name, row.county, row.dedicatedDate, row.location].join(' '),
-    title: restoreNameOrder(restoreUtf8(row.name)),
+    title: restoreNameOrder(restoreUtf8(row.name).replace(/ ?- plaque$/i, '')),
     inscription: restoreUtf8(row.markerText),
     lat: row.coordinates[1],
     lng: row.coordinates[0],

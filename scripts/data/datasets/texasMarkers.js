@@ -9,7 +9,7 @@ const NOTE_PATTERN = /^.{0,60}\b(medallion|no (text|inscription)|marker pending)
 
 // A person's marker, filed under the surname: "Grubb, Wiley Parker (1846 - 1918)".
 const INVERTED_PERSON_PATTERN =
-  /^([A-Z][\w']+), (?!Texas|Inc|The|Old|Site|C\.? ?S\.? ?A|.*\b(?:County|of)\b)([A-Z][\w.]+(?: [A-Z][\w.]+){0,2})( \(.*\))?$/;
+  /^([A-Z][\w']+), (?!Texas|Inc|The|Old|Site|C\.? ?S\.? ?A|.*\b(?:County|of)\b)([A-Z][\w.]+(?: [A-Z][\w.]+){0,2}(?: and [A-Z]\w+)?)( \(.*\))?$/;
 
 /** An underscore stands for a line break on the marker. */
 function getTitle(title) {

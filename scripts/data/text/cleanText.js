@@ -34,7 +34,7 @@ export function cleanLine(text) {
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .replace(/[\p{Cc}\p{Cf}\p{Co}\ufffc]/gu, '')
-    .replace(/ ?\* \* \* ?/g, ' … ')
+    .replace(/ ?([*.] ){2,}[*.]+ ?/g, ' … ')
     .replace(/\*+|_{2,}/g, ' ')
     .replace(/(?<=\p{Ll}{3}[.!?]|\d{4}\.)(?=\p{Lu}\p{Ll})/gu, ' ')
     .replace(/(?<=\p{L}\.)\.(?= \p{Lu}|$)/gu, '')

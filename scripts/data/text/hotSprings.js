@@ -4,7 +4,8 @@ import { removeSentences, truncateAtSentence } from './sentences.js';
 
 const WARNING =
   'Thermal water can scald or cause illness, so stay out of it unless the site’s operator says otherwise.';
-const INVITATION_PATTERN = /\b(soak|soaks|soaking|swim|swimming|swimsuits?|bathe|a dip|clothing.optional)\b/i;
+const INVITATION_PATTERN =
+  /\b(soak|soaks|soaking|swim|swimming|swimsuits?|bathe|bathing|a dip|clothing.optional)\b/i;
 
 export function addHotSpringWarning(entry) {
   if (entry.category !== 'hot_spring') return entry;

@@ -6,7 +6,7 @@ const UNUSABLE_PATTERN = /\d|\b(restricted|unknown|not applicable|various|multip
 /** "Near Baird vicinity", "Baird (east side)" and "Baird, Texas" are "Baird". Empty when no name remains. */
 export function cleanLocality(locality) {
   const name = cleanTitle(
-    locality?.replace(/ ?[,(;].*| (vicinity|vic\.)\s*$|^\s*near |^\s*(north|south)?-?(east|west)? of /gi, ''),
+    locality?.replace(/ ?[,(;].*| (vicinity|vic\.).*|^\s*near |^\s*(north|south)?-?(east|west)? of /gi, ''),
   );
   return UNUSABLE_PATTERN.test(name) ? '' : name;
 }

@@ -20,7 +20,7 @@ const AMENITY_PATTERN = createWordPattern([
   'camp ?sites?|amphitheat(er|re)|marina$|(gas|service|entrance|ranger|contact) station|(water|drinking) fountain',
   '(park|field|district|permit) (office|headquarters)|welcome (center|station)|restaurant|cafe|grill$|laundry$',
   '(ball|sports?|soccer|athletic) ?fields?|(tennis|basketball|volleyball) courts?|golf course|swim(ming)? (area|beach)',
-  'trail (junction|fork)|fishing(?=\\))',
+  'visitor (center )?information$|visiting your park|bulletin board|trail (junction|fork)|fishing(?=\\))',
 ]);
 const HISTORY_PATTERN = /\b(1[5-8]\d\d|19[0-6]\d)s?\b/;
 // A name made only of these does not say which place it is.

@@ -11,7 +11,7 @@ const WEB_REFERENCE_PATTERN =
 const LAYOUT_PATTERN =
   /^((\w+ )?(description|layout)s?\b[^:.]{0,25}|view from wayside|directions[^:.]{0,25}|map|(\w+ )?credits?):/i;
 const LABEL_PATTERN = /^[-•·] ?|\b(MAIN |RELATED )?(TEXT|CAPTION|QUOTE)( #?\d)?: ?/g;
-const FOOTNOTE_MARK_PATTERN = / ?\[(\d+|[ivx]+)\]/g;
+const FOOTNOTE_MARK_PATTERN = / ?\[(\d+|[ivx]+)\]|(?<=([a-z]{3}|\d{4})[.,]["”]?)\d{1,2}(?= [A-Z]|\n|$)/g;
 // A paragraph this long is prose even when its last full stop is missing.
 const MAX_HEADING_LENGTH = 120;
 
@@ -23,6 +23,6 @@ export function extractProse(html) {
     .split('\n\n')
     .filter((paragraph) => hasSentenceEnd(paragraph) || paragraph.length > MAX_HEADING_LENGTH)
     .filter((paragraph) => !LAYOUT_PATTERN.test(paragraph))
-    .map((paragraph) => paragraph.replace(LABEL_PATTERN, ''))
+    .map((paragraph) => paragraph.replace(LABEL_PATTERN, '').replace(/~(?=\d)/g, 'about '))
     .join('\n\n');
 }

@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { CircledIcon } from '../common/CircledIcon.js';
+import { useShowToast } from '../feedback/Toast.js';
 
 function CardHeading({ icon, color, title, subtitle }) {
   return (
@@ -30,15 +31,22 @@ export function ManualVisitCard({ marker }) {
   const navigation = useNavigation();
   const manualVisit = useManualVisit(marker.id);
   const { addManualVisit, removeManualVisit } = useHistoryActions();
-  if (isTerritoryMarker(marker)) return null;
+  const showToast = useShowToast();
 
+  function openNoteEditor() {
+    // The toast's Undo would remove the note with the visit.
+    showToast(null);
+    navigation.navigate('ManualVisitNote', { manualVisit });
+  }
+
+  if (isTerritoryMarker(marker)) return null;
   if (!manualVisit) {
     return (
       <Card>
         <CardHeading
           icon="footsteps-outline"
           title="Seen it up close?"
-          subtitle="Log the stop in your Passport, with a note if you like."
+          subtitle="Log the stop and keep a private note."
         />
         <Button
           label="I found it"
@@ -74,7 +82,7 @@ export function ManualVisitCard({ marker }) {
           icon="create-outline"
           variant="outline"
           size="small"
-          onPress={() => navigation.navigate('ManualVisitNote', { manualVisit })}
+          onPress={openNoteEditor}
           style={styles.noteButton}
         />
         <Button

@@ -1,4 +1,4 @@
-// RegionBadges in rows of three, each a button. `hasCaptions` adds the name and counts below each.
+// RegionBadges in rows, each a button. `hasCaptions` adds the name and counts below each.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout.js';
@@ -9,10 +9,16 @@ import { RegionBadge } from './RegionBadge.js';
 
 export const BADGE_COLUMN_COUNT = 3;
 const MAX_BADGE_SIZE = 104;
+// Fits "Massachusetts" on one line at the default text size.
+const MIN_CAPTION_WIDTH = 110;
 
 export function RegionBadgeGrid({ regions, hasCaptions, onSelect }) {
-  const { width } = useWindowDimensions();
-  const size = Math.min(MAX_BADGE_SIZE, (width - 2 * SPACING.screen) / BADGE_COLUMN_COUNT - SPACING.sm);
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * SPACING.screen;
+  const captionsPerRow = Math.max(1, Math.floor(gridWidth / (MIN_CAPTION_WIDTH * fontScale)));
+  const columnCount = hasCaptions ? Math.min(BADGE_COLUMN_COUNT, captionsPerRow) : BADGE_COLUMN_COUNT;
+  const cellWidth = Math.floor(gridWidth / columnCount);
+  const size = Math.min(MAX_BADGE_SIZE, cellWidth - SPACING.sm);
   return (
     <View style={styles.grid}>
       {regions.map((progress, index) => (
@@ -20,7 +26,7 @@ export function RegionBadgeGrid({ regions, hasCaptions, onSelect }) {
           key={progress.region}
           label={`${progress.region}, ${formatProgress(progress)}`}
           onPress={() => onSelect(progress.region)}
-          style={styles.cell}
+          style={[styles.cell, { width: cellWidth }]}
         >
           <RegionBadge progress={progress} index={index} size={size} />
           {hasCaptions && (
@@ -41,5 +47,5 @@ export function RegionBadgeGrid({ regions, hasCaptions, onSelect }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xl },
-  cell: { width: '33.33%', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: 2 },
+  cell: { alignItems: 'center', gap: SPACING.sm },
 });

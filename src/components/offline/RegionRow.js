@@ -19,10 +19,11 @@ const DOWNLOAD_BUTTONS = {
 
 function getSubtitle({ status, markerCount, byteCount, isDownloaded, download }, isOnline) {
   if (download?.loadedBytes > 0) {
+    if (status === 'downloading' && download.loadedBytes === download.totalBytes) return 'Finishing…';
     return `${formatMegabytes(download.loadedBytes)} of ${formatMegabytes(download.totalBytes)}`;
   }
   if (status === 'downloading')
-    return isDownloaded ? 'Fetching changes…' : `Waiting · ${formatMegabytes(byteCount)}`;
+    return isDownloaded ? 'Fetching changes…' : `0 MB of ${formatMegabytes(byteCount)}`;
   if (byteCount === 0) return null;
   const size = `${formatCount(markerCount, 'marker')} · ${formatMegabytes(byteCount)}`;
   return status === 'current' && isOnline ? `${size} · up to date` : size;

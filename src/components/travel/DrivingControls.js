@@ -31,15 +31,20 @@ function HandsFreeSwitch() {
       label="Hands-free"
       aria-checked={isOn}
       onPress={toggleHandsFree}
-      style={styles.switch}
+      style={[styles.switch, isOn && styles.switchOn]}
     >
       <Icon
         name={isOn ? 'volume-high' : 'volume-mute-outline'}
         size={22}
-        color={isOn ? 'accentText' : 'textMuted'}
+        color={isOn ? 'background' : 'textMuted'}
       />
-      <AppText variant="label" maxFontSizeMultiplier={1.2} style={styles.switchLabel}>
-        {isOn ? 'Hands-free on' : 'Hands-free off'}
+      <AppText
+        variant="label"
+        color={isOn ? 'background' : 'textPrimary'}
+        maxFontSizeMultiplier={1.2}
+        style={styles.switchLabel}
+      >
+        Hands-free
       </AppText>
     </Touchable>
   );
@@ -88,5 +93,6 @@ const createStyles = (colors) =>
       borderRadius: RADII.full,
       backgroundColor: colors.surface,
     },
+    switchOn: { backgroundColor: colors.textPrimary },
     switchLabel: { flexShrink: 1 },
   });

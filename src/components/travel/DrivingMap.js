@@ -27,9 +27,10 @@ export function DrivingMap({ session, position, markers, padding }) {
   );
   const handlePinPress = useCallback((pin) => openMarker(pin.marker), [openMarker]);
 
+  // A change of padding moves the centre of the visible area.
   useEffect(() => {
     if (isFollowing) mapRef.current.showPosition(position);
-  }, [isFollowing, position]);
+  }, [isFollowing, position, padding.top]);
 
   return (
     <>

@@ -16,16 +16,19 @@ const SIDES = {
   right: { caption: 'Up ahead · On your right', rotation: '45deg' },
 };
 
-function CardText({ caption, title }) {
+function CardText({ caption, title, children }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.text}>
       <AppText variant="captionSmall" color="textMuted" maxFontSizeMultiplier={1.3}>
         {caption}
       </AppText>
-      <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-        {title}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.text}>
+          {title}
+        </AppText>
+        {children}
+      </View>
     </View>
   );
 }
@@ -56,13 +59,14 @@ export function UpcomingMarkerCard({ upcomingMarker, hasFix }) {
       style={styles.card}
     >
       <Icon name="arrow-up" size={28} color="accentText" style={{ transform: [{ rotate: rotation }] }} />
-      <CardText caption={caption} title={marker.title} />
-      <View style={styles.distance}>
-        <AppText variant="displaySmall">{value}</AppText>
-        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {unit}
-        </AppText>
-      </View>
+      <CardText caption={caption} title={marker.title}>
+        <View style={styles.distance}>
+          <AppText variant="displaySmall">{value}</AppText>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {unit}
+          </AppText>
+        </View>
+      </CardText>
     </Touchable>
   );
 }
@@ -82,5 +86,6 @@ const createStyles = (colors) =>
       backgroundColor: colors.surface,
     },
     text: { flex: 1 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     distance: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   });

@@ -1,1 +1,3 @@
-export const catalogRoutes = { screens: {}, modals: {} };
+import { CatalogScreen } from '../../screens/CatalogScreen.js';
+
+export const catalogRoutes = { screens: { Catalog: CatalogScreen }, modals: {} };

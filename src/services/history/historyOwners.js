@@ -67,7 +67,7 @@ export function createHistoryOwners({ account, files, storageMonitor }) {
 
   function switchOwner() {
     // The previous account's data leaves the screen at once. A visitor's stays until it is merged.
-    store.setState({ isLoading: true, syncStatus: 'idle' });
+    store.setState({ isLoading: true, syncStatus: 'idle', hasSynced: false });
     showRepository(visitorRepository);
     return runWithRepository(getOwnerId() === VISITOR_ID ? completeSwitch : switchToAccount);
   }

@@ -15,6 +15,7 @@ export function createHistoryStore(initialOwnerId) {
     isLoading: true,
     // `idle`, `syncing` or `failed`.
     syncStatus: 'idle',
+    hasSynced: false,
     sessions: [],
     visits: [],
     savedMarkers: [],

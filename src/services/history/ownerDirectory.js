@@ -18,6 +18,11 @@ function parseFile(text, isValid) {
   return { values, status: header?.lineCount === values.length ? 'intact' : 'damaged' };
 }
 
+function formatFile(values) {
+  const header = { version: FORMAT_VERSION, lineCount: values.length };
+  return [header, ...values].map((line) => JSON.stringify(line)).join('\n');
+}
+
 export function createOwnerDirectory({ files, storageMonitor, ownerId }) {
   const rootPath = `history/${ownerId}`;
   const damagedPaths = new Set();
@@ -48,10 +53,10 @@ export function createOwnerDirectory({ files, storageMonitor, ownerId }) {
   async function writeValues(path, values) {
     // A sync or a trip can still be running when its account is deleted.
     if (isErased) return;
-    const lines = [{ version: FORMAT_VERSION, lineCount: values.length }, ...values];
     try {
       if (damagedPaths.has(path)) await backUpDamagedFile(path);
-      await files.writeText(`${rootPath}/${path}`, lines.map((line) => JSON.stringify(line)).join('\n'));
+      if (values.length === 0) await files.removeFile(`${rootPath}/${path}`);
+      else await files.writeText(`${rootPath}/${path}`, formatFile(values));
     } catch (error) {
       storageMonitor.reportWriteError(error);
       throw error;

@@ -13,47 +13,56 @@ function toCallableData({ filter: { categories, includeInactive, excludedIds }, 
   return { ...request, filter: { categories, includeInactive, excludedIds: [...(excludedIds ?? [])] } };
 }
 
-/** @param onLateAnswer Called when the server answers a search that the device has already answered. */
-export function createCollectionQueries({ callFunction, manifests, regions, onLateAnswer }) {
+/** `onLateSearch` and `onLateCatalog` are called when the server answers after the device has. */
+export function createCollectionQueries({ callFunction, manifests, regions, onLateSearch, onLateCatalog }) {
   const { searchRegions, getRegionCatalogPage, releaseIndexes } = createRegionSearch({ regions });
   const lateResponses = new QuickLRU({ maxSize: MAX_LATE_RESPONSE_COUNT, maxAge: MAX_LATE_RESPONSE_AGE_MS });
-  const callOnce = pMemoize((name, data) => callFunction(name, data), {
-    cache: false,
-    cacheKey: JSON.stringify,
-  });
+  const callServer = pMemoize(
+    async (name, data) => ({ ...(await callFunction(name, data)), isOffline: false }),
+    {
+      cache: false,
+      cacheKey: JSON.stringify,
+    },
+  );
 
-  async function chooseAnswer(serverRequest, findInRegions) {
-    if (regions.listChunks().length === 0) return { ...(await serverRequest), isOffline: false };
+  async function answerRequest(request, { functionName, findInRegions, onLateResponse }) {
+    const data = toCallableData(request);
+    if (regions.listChunks().length === 0) return callServer(functionName, data);
+    const requestKey = JSON.stringify([data, manifests.store.getState().revision]);
+    if (lateResponses.has(requestKey)) return lateResponses.get(requestKey);
+
     // Whatever the server's failure, the downloaded regions can answer.
-    const optionalRequest = serverRequest.catch(() => undefined);
-    const response = manifests.isOffline()
-      ? undefined
-      : await waitAtMost(optionalRequest, PARTIAL_ANSWER_DELAY_MS);
-    return response ? { ...response, isOffline: false } : { ...(await findInRegions()), isOffline: true };
+    const serverRequest = callServer(functionName, data).catch(() => null);
+    const response = manifests.isOffline() ? null : await waitAtMost(serverRequest, PARTIAL_ANSWER_DELAY_MS);
+    if (response) return response;
+
+    const deviceAnswer = await findInRegions(request);
+    serverRequest.then((lateResponse) => {
+      if (!lateResponse) return;
+      lateResponses.set(requestKey, lateResponse);
+      onLateResponse();
+    });
+    return deviceAnswer;
   }
 
   async function searchMarkers(request) {
     if (!isSearchableQuery(request.query)) return { markers: [], isOffline: false };
-    const data = toCallableData(request);
-    const requestKey = JSON.stringify([data, manifests.store.getState().revision]);
-    if (lateResponses.has(requestKey)) return { ...lateResponses.get(requestKey), isOffline: false };
-
-    const serverRequest = callOnce('searchMarkers', data);
-    const answer = await chooseAnswer(serverRequest, () => searchRegions(request));
-    if (answer.isOffline) {
-      const keepResponse = (response) => {
-        lateResponses.set(requestKey, response);
-        onLateAnswer();
-      };
-      serverRequest.then(keepResponse, () => {});
-    }
-    return answer;
+    return answerRequest(request, {
+      functionName: 'searchMarkers',
+      findInRegions: searchRegions,
+      onLateResponse: onLateSearch,
+    });
   }
 
+  /** Later pages come from the source of the first, because changing sources would skip markers. */
   function getCatalogPage(request) {
-    return chooseAnswer(callOnce('getCatalogPage', toCallableData(request)), () =>
-      getRegionCatalogPage(request),
-    );
+    if (request.cursor?.isOffline) return getRegionCatalogPage(request);
+    if (request.cursor) return callServer('getCatalogPage', toCallableData(request));
+    return answerRequest(request, {
+      functionName: 'getCatalogPage',
+      findInRegions: getRegionCatalogPage,
+      onLateResponse: onLateCatalog,
+    });
   }
 
   return { searchMarkers, getCatalogPage, releaseIndexes };

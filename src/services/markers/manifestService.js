@@ -12,6 +12,7 @@ import {
   VERSIONS_PATH,
 } from '../../../domain/tiles/documents.js';
 import { decodeManifest } from '../../../domain/tiles/manifestCodec.js';
+import { RETRY_INTERVAL_MS } from './responseTimes.js';
 
 const getFilePath = (name) => `manifests/${name}.json`;
 
@@ -87,8 +88,14 @@ export function createManifestService({ database, files, network, appState, enti
     return updateManifests().catch(() => {});
   }
 
+  function retryIfUnreachable() {
+    if (appState.isForeground() && !store.getState().isServerReachable) refreshManifests();
+  }
+
   function start() {
+    const timer = setInterval(retryIfUnreachable, RETRY_INTERVAL_MS);
     const stopFunctions = [
+      () => clearInterval(timer),
       appState.subscribe((isForeground) => isForeground && refreshManifests()),
       network.subscribe(() => refreshManifests()),
       entitlement.store.subscribe((state, previous) => state.isPro && !previous.isPro && refreshManifests()),

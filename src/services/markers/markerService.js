@@ -19,7 +19,11 @@ export function createMarkerService(dependencies) {
   const onCollectionChange = () =>
     store.setState(({ revision }) => ({ revision: revision + 1, catalogRevision: revision + 1 }));
   const tileQueries = createTileQueries({ ...dependencies, onLateAnswer });
-  const collectionQueries = createCollectionQueries({ ...dependencies, onLateAnswer });
+  const collectionQueries = createCollectionQueries({
+    ...dependencies,
+    onLateSearch: onLateAnswer,
+    onLateCatalog: onCollectionChange,
+  });
 
   manifests.store.subscribe((state, previous) => {
     if (state.revision !== previous.revision) onCollectionChange();
@@ -46,8 +50,7 @@ export function createMarkerService(dependencies) {
     const { result, isComplete } = await (isCacheOnly
       ? tileQueries.runOnDevice(query)
       : tileQueries.runPromptly(query, { isPartialAccepted: false }));
-    // A tile can extend far past a downloaded region while the requested area does not.
-    return { markers: result.markers, isComplete: isComplete || (await regions.coversBounds(bounds)) };
+    return { markers: result.markers, isComplete };
   }
 
   async function getMarkersWithin({ origin, radiusM, isCacheOnly }) {

@@ -33,7 +33,7 @@ export function createRegionSearch({ regions }) {
         return searchMarkers(indexesByChunk.get(chunk) ?? (await buildIndex(chunk, yieldIfDue)), request);
       },
     });
-    return { markers };
+    return { markers, isOffline: true };
   }
 
   async function getRegionCatalogPage(request) {
@@ -44,8 +44,13 @@ export function createRegionSearch({ regions }) {
       const index = indexesByChunk.get(chunk) ?? (await buildIndex(chunk, yieldIfDue));
       page = mergeCatalogPages([page, getCatalogPage([index], request)], request);
     }
-    // A marker that moved can be in both an outdated region and a current one.
-    return { ...page, markers: uniqBy(page.markers, 'id') };
+    return {
+      // A marker that moved can be in both an outdated region and a current one.
+      markers: uniqBy(page.markers, 'id'),
+      totalCount: page.totalCount,
+      nextCursor: page.nextCursor && { ...page.nextCursor, isOffline: true },
+      isOffline: true,
+    };
   }
 
   function releaseIndexes() {

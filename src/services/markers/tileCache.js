@@ -12,8 +12,9 @@ import { decodeTile } from '../../../domain/tiles/tileCodec.js';
 import { isInTile, listKeyPrefixes } from '../../../domain/tiles/tileKeys.js';
 import { createFileBackend, createPersistentCache } from './persistentCache.js';
 
-export const MAX_STORED_TILE_COUNT = 600;
+const MAX_STORED_TILE_COUNT = 600;
 const MAX_DECODED_TILE_COUNT = 100;
+const MISSING_TILE = { summaries: [], isCurrent: false, isComplete: false };
 
 export function createTileCache({ manifests, regions, cacheFiles }) {
   const storedTiles = createPersistentCache({
@@ -40,13 +41,19 @@ export function createTileCache({ manifests, regions, cacheFiles }) {
     }
   }
 
-  /** The stored tile with this key, or else the one that it was split from. */
-  async function findStoredTile(tileKey) {
+  /** The entry's tile, or else an earlier version of it or the tile that it was split from. */
+  async function findStoredTile(entry) {
     await storedTiles.loadKeys();
-    const storedKey = listKeyPrefixes(tileKey).findLast(
+    const storedKey = listKeyPrefixes(entry.key).findLast(
       (key) => decodedTiles.has(key) || storedTiles.hasKey(key),
     );
-    return storedKey ? readStoredTile(storedKey) : null;
+    const cachedTile = storedKey ? await readStoredTile(storedKey) : null;
+    if (cachedTile?.version === entry.version) return cachedTile;
+    const borderTile = regions.findBorderTile(entry);
+    if (!borderTile || (cachedTile && borderTile.version !== entry.version)) return cachedTile;
+    const summaries = await regions.readSummaries(borderTile);
+    if (summaries) decodedTiles.set(borderTile.key, { version: borderTile.version, summaries });
+    return summaries ? decodedTiles.get(borderTile.key) : cachedTile;
   }
 
   /** The part of a tile that downloaded regions hold. */
@@ -67,13 +74,13 @@ export function createTileCache({ manifests, regions, cacheFiles }) {
    * not current. A tile that only partly lies in downloaded regions is neither.
    */
   async function readLocalTile(entry) {
-    const storedTile = decodedTiles.get(entry.key) ?? (await findStoredTile(entry.key));
+    const decodedTile = decodedTiles.get(entry.key);
+    const storedTile = decodedTile?.version === entry.version ? decodedTile : await findStoredTile(entry);
     if (storedTile?.version === entry.version) {
       return { summaries: storedTile.summaries, isCurrent: true, isComplete: true };
     }
     const regionSummaries = await readRegionTile(entry);
-    if (!storedTile && regionSummaries.length === 0)
-      return { summaries: [], isCurrent: false, isComplete: false };
+    if (!storedTile && regionSummaries.length === 0) return MISSING_TILE;
 
     const currentNames = await regions.getCurrentRegionNames();
     const isInCurrentRegion = ({ region }) => currentNames.has(region);

@@ -1,5 +1,6 @@
 // A region on disk: `regions/<id>/index.json` names its chunks, and each chunk has a file of summaries and a
-// file of whole markers. Chunk files never change, so replacing the index switches copies in one step.
+// file of whole markers. A border tile has only summaries. These files never change, so replacing the index
+// switches copies in one step.
 import { toMarkerSummary } from '../../../domain/marker.js';
 import { decodeChunk, getMarkerChecksum } from '../../../domain/regionChunks/chunkCodec.js';
 import { getRegionId, getRegionName } from '../../../domain/regionChunks/regionManifest.js';
@@ -15,7 +16,14 @@ const getDirectory = (regionName) => `${ROOT_DIRECTORY}/${getRegionId(regionName
 const getPath = (regionName, fileName) => `${getDirectory(regionName)}/${fileName}`;
 const getSummariesFileName = (chunk) => `${chunk.name}.summaries.json`;
 const getMarkersFileName = (chunk) => `${chunk.name}.markers.json`;
-const listChunkFileNames = (chunk) => [getSummariesFileName(chunk), getMarkersFileName(chunk)];
+
+function listFileNames({ chunks, borderTiles }) {
+  return [
+    INDEX_FILE_NAME,
+    ...chunks.map(getMarkersFileName),
+    ...chunks.concat(borderTiles).map(getSummariesFileName),
+  ];
+}
 
 export function createRegionFiles({ files }) {
   /** Resolves to null when the file is missing, truncated or corrupt. */
@@ -37,7 +45,7 @@ export function createRegionFiles({ files }) {
     const index = await readFile(regionName, INDEX_FILE_NAME, JSON.parse);
     if (index?.formatVersion !== FORMAT_VERSION || !Array.isArray(index.region?.chunks)) return null;
     const fileNames = new Set(await files.listNames(getDirectory(regionName)));
-    const hasEveryFile = index.region.chunks.flatMap(listChunkFileNames).every((name) => fileNames.has(name));
+    const hasEveryFile = listFileNames(index.region).every((name) => fileNames.has(name));
     return { ...index.region, isDamaged: !hasEveryFile || fileNames.has(DAMAGE_FLAG_FILE_NAME) };
   }
 
@@ -49,13 +57,14 @@ export function createRegionFiles({ files }) {
     );
   }
 
+  function writeSummaries(chunk, payload) {
+    return files.writeText(getPath(chunk.regionName, getSummariesFileName(chunk)), payload);
+  }
+
   /** Writes the summaries of a chunk whose markers are stored. Resolves to the chunk's index entry. */
   async function indexChunk({ regionName, name }, markers) {
     const chunk = { regionName, name, checksum: getMarkerChecksum(markers), ...describeMarkers(markers) };
-    await files.writeText(
-      getPath(regionName, getSummariesFileName(chunk)),
-      encodeSummaries(markers.map(toMarkerSummary)),
-    );
+    await writeSummaries(chunk, encodeSummaries(markers.map(toMarkerSummary)));
     return chunk;
   }
 
@@ -67,7 +76,7 @@ export function createRegionFiles({ files }) {
   /** Keeps only the files of `region`, or none when it is undefined. */
   async function removeUnusedFiles(regionName, region) {
     if (!region) return files.removeDirectory(getDirectory(regionName));
-    const usedNames = new Set([INDEX_FILE_NAME, ...region.chunks.flatMap(listChunkFileNames)]);
+    const usedNames = new Set(listFileNames(region));
     if (region.isDamaged) usedNames.add(DAMAGE_FLAG_FILE_NAME);
     for (const fileName of await files.listNames(getDirectory(regionName))) {
       if (!usedNames.has(fileName)) await files.removeFile(getPath(regionName, fileName));
@@ -80,6 +89,7 @@ export function createRegionFiles({ files }) {
     writeIndex,
     indexChunk,
     writeChunk,
+    writeSummaries,
     removeUnusedFiles,
     readSummaries: (chunk) => readFile(chunk.regionName, getSummariesFileName(chunk), decodeSummaries),
     readMarkers: (chunk) => readFile(chunk.regionName, getMarkersFileName(chunk), decodeChunk),

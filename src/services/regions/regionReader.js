@@ -6,7 +6,6 @@ import QuickLRU from 'quick-lru';
 import { FEATURES } from '../../../domain/access.js';
 import { isInBounds } from '../../../domain/geo.js';
 import { isRegionCurrent } from '../../../domain/regionChunks/regionManifest.js';
-import { intersectsBounds } from '../../../domain/tiles/bounds.js';
 
 const MAX_DECODED_CHUNK_COUNT = 16;
 
@@ -35,23 +34,23 @@ export function createRegionReader({ store, regionFiles, entitlement, manifests,
     return new Set(regions.filter(isCurrent).map(({ name }) => name));
   }
 
-  /** Whether every region that reaches into `bounds` is downloaded and whole. */
-  async function coversBounds(bounds) {
-    const regions = listRegions().filter(({ isDamaged }) => !isDamaged);
-    const entries = regions.length > 0 ? await manifests.getLocalEntries('regions') : null;
-    const isDownloaded = (entry) => regions.some(({ name }) => name === entry.name);
-    return entries?.filter((entry) => intersectsBounds(entry.bounds, bounds)).every(isDownloaded) ?? false;
+  /** The border tile with the entry's version, or else an outdated one that covers the entry. */
+  function findBorderTile(entry) {
+    const tiles = listRegions().flatMap(({ borderTiles }) =>
+      borderTiles.filter(({ key }) => entry.key.startsWith(key)),
+    );
+    return tiles.find(({ version }) => version === entry.version) ?? tiles[0];
   }
 
   async function reportDamage(chunk) {
     const region = store.getState().downloadedRegions[chunk.regionName];
     // An update or a deletion during the read removes files too.
-    if (!region?.chunks.includes(chunk) || region.isDamaged) return;
+    if (!region?.chunks.concat(region.borderTiles).includes(chunk) || region.isDamaged) return;
     setRegion(region.name, { ...region, isDamaged: true });
     await regionFiles.markDamaged(region.name).catch(() => {});
   }
 
-  /** Resolves to null when the chunk is damaged. */
+  /** Accepts a chunk or a border tile. Resolves to null when its file is damaged. */
   async function readSummaries(chunk) {
     const summaries = decodedSummaries.get(chunk) ?? (await regionFiles.readSummaries(chunk));
     if (summaries) decodedSummaries.set(chunk, summaries);
@@ -83,7 +82,7 @@ export function createRegionReader({ store, regionFiles, entitlement, manifests,
   return {
     listChunks,
     getCurrentRegionNames,
-    coversBounds,
+    findBorderTile,
     findMarker,
     readSummaries: pMemoize(readSummaries, { cache: false }),
   };

@@ -4,9 +4,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { FEATURES } from '../../../domain/access.js';
 import { AppError, isUnavailableError } from '../../../domain/errors.js';
+import { RETRY_INTERVAL_MS } from '../markers/responseTimes.js';
+import { createAbortScope } from './abortScope.js';
 import { createRegionFiles } from './regionFiles.js';
 import { createRegionReader } from './regionReader.js';
-import { createRegionTransfer } from './regionTransfer.js';
+import { transferRegion } from './regionTransfer.js';
 
 const MAX_CONCURRENT_READ_COUNT = 3;
 const INITIAL_DOWNLOAD = { loadedBytes: 0, totalBytes: 0, error: null };
@@ -49,15 +51,29 @@ export function createRegionService({
     }
   }
 
-  async function runDownload(regionName, runTransfer) {
+  /** The chunks that arrived let a retry resume, unless the phone needs their space. */
+  async function recordFailure(regionName, error) {
+    if (error.code === 'storage-full') {
+      await removeUnusedFiles(regionName).catch(() => {});
+      setDownload(regionName, { ...INITIAL_DOWNLOAD, error });
+    } else if (error.code !== 'cancelled') {
+      setDownload(regionName, { ...store.getState().downloads[regionName], error });
+    }
+  }
+
+  async function runDownload(regionName, scope) {
     const previousRegion = getRegion(regionName);
-    setDownload(regionName, INITIAL_DOWNLOAD);
+    const onProgress = (progress) => setDownload(regionName, { ...progress, error: null });
+    onProgress(store.getState().downloads[regionName] ?? INITIAL_DOWNLOAD);
     try {
       if (!entitlement.canUse(FEATURES.offlineRegions)) {
         throw new AppError('permission-denied', `Downloading ${regionName} requires Pro`);
       }
       if (!previousRegion) await regionFiles.writeIndex(regionName, null);
-      const region = await runTransfer(previousRegion);
+      const region = await transferRegion(
+        { database, manifests, regionFiles, createId, limitReads },
+        { regionName, previousRegion, scope, onProgress },
+      );
       if (region !== previousRegion) {
         await regionFiles.writeIndex(regionName, region);
         setRegion(regionName, region);
@@ -65,29 +81,16 @@ export function createRegionService({
       await removeUnusedFiles(regionName);
       setDownload(regionName, undefined);
     } catch (error) {
-      // The chunks that arrived let a retry resume, unless the phone needs their space.
-      if (error.code === 'storage-full') await removeUnusedFiles(regionName).catch(() => {});
-      const isCancelled = error.code === 'cancelled';
-      setDownload(regionName, isCancelled ? undefined : { ...store.getState().downloads[regionName], error });
+      await recordFailure(regionName, error);
     }
   }
 
   /** Downloads, updates or repairs a region. Never rejects: a failure stays in `downloads`. */
   function downloadRegion(regionName) {
     if (!runningDownloads.has(regionName)) {
-      const { runTransfer, abortTransfer } = createRegionTransfer({
-        regionName,
-        database,
-        manifests,
-        regionFiles,
-        createId,
-        limitReads,
-        onProgress: (progress) => setDownload(regionName, { ...progress, error: null }),
-      });
-      const completion = runDownload(regionName, runTransfer).finally(() =>
-        runningDownloads.delete(regionName),
-      );
-      runningDownloads.set(regionName, { completion, abortTransfer });
+      const scope = createAbortScope();
+      const completion = runDownload(regionName, scope).finally(() => runningDownloads.delete(regionName));
+      runningDownloads.set(regionName, { completion, scope });
     }
     return runningDownloads.get(regionName).completion;
   }
@@ -102,10 +105,9 @@ export function createRegionService({
   /** Discards a running or failed download, and keeps the previous copy of the region. */
   async function cancelDownload(regionName) {
     const download = runningDownloads.get(regionName);
-    download?.abortTransfer(new AppError('cancelled', `The download of ${regionName} was cancelled`));
+    download?.scope.abort(new AppError('cancelled', `The download of ${regionName} was cancelled`));
     await download?.completion;
-    await removeUnusedFiles(regionName);
-    setDownload(regionName, undefined);
+    await removeUnusedFiles(regionName).finally(() => setDownload(regionName, undefined));
   }
 
   async function deleteRegion(regionName) {
@@ -122,7 +124,9 @@ export function createRegionService({
   }
 
   function start() {
+    const timer = setInterval(resumeDownloads, RETRY_INTERVAL_MS);
     const stopFunctions = [
+      () => clearInterval(timer),
       network.subscribe(resumeDownloads),
       appState.subscribe((isForeground) => isForeground && resumeDownloads()),
     ];

@@ -1,13 +1,12 @@
 // Brings one region's files up to date with the server. It only adds files, so the previous copy stays whole.
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { groupBy } from '../../../domain/collections.js';
 import { AppError } from '../../../domain/errors.js';
-import { getDistanceM, isInBounds } from '../../../domain/geo.js';
-import { encodeChunk, splitIntoChunks } from '../../../domain/regionChunks/chunkCodec.js';
 import { getRegionId, isRegionCurrent } from '../../../domain/regionChunks/regionManifest.js';
-import { getChunkPath, getPayload, MANIFEST_NAMES } from '../../../domain/tiles/documents.js';
+import { getChunkPath, getPayload, getTilePath } from '../../../domain/tiles/documents.js';
+import { countMarkers } from '../../../domain/tiles/manifestCodec.js';
+import { createTileFinder, TILE_LAYERS } from '../../../domain/tiles/tileKeys.js';
+import { applyChanges } from './chunkUpdates.js';
 
 // A chunk needs this long on a connection of 100 kbit/s that two other chunks share.
 const READ_TIMEOUT_MS = 120_000;
@@ -16,92 +15,39 @@ export const CHANGE_PAGE_SIZE = 200;
 export const MAX_CHANGE_COUNT = 500;
 
 /**
- * @param limitReads Shared between transfers, so that regions download in the order requested.
- * @param onProgress Receives `{ loadedBytes, totalBytes }`.
+ * Resolves to the region's next index, or to `previousRegion` itself when nothing changed.
+ *
+ * @param dependencies.limitReads Shared between transfers, so that regions download in the order requested.
+ * @param transfer.onProgress Receives `{ loadedBytes, totalBytes }`.
  */
-export function createRegionTransfer({
-  regionName,
-  database,
-  manifests,
-  regionFiles,
-  createId,
-  limitReads,
-  onProgress,
-}) {
-  let abortError = null;
-  const rejectFunctions = new Set();
+export async function transferRegion(dependencies, { regionName, previousRegion, scope, onProgress }) {
+  const { database, manifests, regionFiles, createId, limitReads } = dependencies;
 
-  function abortTransfer(error) {
-    abortError ??= error;
-    for (const reject of rejectFunctions) reject(abortError);
+  async function readManifests() {
+    await manifests.updateManifests();
+    const tileEntries = (await Promise.all(TILE_LAYERS.map(manifests.getEntries))).flat();
+    const entry = (await manifests.getEntries('regions')).find(({ name }) => name === regionName);
+    if (!entry) throw new AppError('not-found', `The regions manifest has no entry named ${regionName}`);
+    return { tileEntries, entry };
   }
 
-  /** Firestore cannot abort a request, so an aborted transfer only stops waiting for it. */
-  function runAbortable(request) {
-    return new Promise((resolve, reject) => {
-      rejectFunctions.add(reject);
-      if (abortError) reject(abortError);
-      request.then(resolve, reject).then(() => rejectFunctions.delete(reject));
+  async function readDocument(path) {
+    const request = limitReads(() => {
+      scope.throwIfAborted();
+      return database.getDocument(path, { timeoutMs: READ_TIMEOUT_MS });
     });
+    const document = await scope.waitForRequest(request);
+    // The retry starts from the new manifests.
+    if (!document) throw new AppError('unavailable', `${path} was replaced after the manifests were read`);
+    return document;
   }
 
   async function downloadChunk(version) {
     const chunk = { regionName, name: version };
-    const resumedMarkers = await regionFiles.readMarkers(chunk);
-    if (resumedMarkers) return regionFiles.indexChunk(chunk, resumedMarkers);
-    const path = getChunkPath(getRegionId(regionName), version);
-    const readChunk = () => (abortError ? null : database.getDocument(path, { timeoutMs: READ_TIMEOUT_MS }));
-    const document = await runAbortable(limitReads(readChunk));
-    if (!document)
-      throw new AppError('unavailable', `An import replaced ${path}`, { reason: 'chunk-replaced' });
+    const storedMarkers = await regionFiles.readMarkers(chunk);
+    if (storedMarkers) return regionFiles.indexChunk(chunk, storedMarkers);
+    const document = await readDocument(getChunkPath(getRegionId(regionName), version));
     return regionFiles.writeChunk(chunk, getPayload(document));
-  }
-
-  async function downloadChunks(entry) {
-    const progress = { loadedBytes: 0, totalBytes: sumBy(entry.chunks, 'byteCount') };
-    onProgress(progress);
-    const downloads = entry.chunks.map(async ({ version, byteCount }) => {
-      const chunk = await downloadChunk(version);
-      progress.loadedBytes += byteCount;
-      onProgress(progress);
-      return chunk;
-    });
-    // Every write ends before this returns, so that the caller can clean up after a failure.
-    const chunks = await Promise.all(downloads.map((download) => download.catch(abortTransfer)));
-    if (abortError) throw abortError;
-    return chunks;
-  }
-
-  async function writeChunks(markers) {
-    const chunks = [];
-    for (const chunkMarkers of splitIntoChunks(markers)) {
-      chunks.push(await regionFiles.writeChunk({ regionName, name: createId() }, encodeChunk(chunkMarkers)));
-    }
-    return chunks;
-  }
-
-  /** Rewrites only the chunks that lose or gain a marker. An unreadable one fails the checksum afterwards. */
-  async function applyChanges(chunks, changedMarkers) {
-    const changedIds = new Set(changedMarkers.map(({ id }) => id));
-    const keptMarkers = changedMarkers.filter(({ region }) => region === regionName);
-    if (chunks.length === 0) return writeChunks(keptMarkers);
-    const findChunk = (marker) =>
-      chunks.find(({ bounds }) => isInBounds(marker, bounds)) ??
-      minBy(chunks, (chunk) => getDistanceM(marker, chunk));
-    const additionsByChunk = groupBy(keptMarkers, findChunk);
-    const nextChunks = [];
-    for (const chunk of chunks) {
-      const summaries = await regionFiles.readSummaries(chunk);
-      if (!additionsByChunk.has(chunk) && summaries?.every(({ id }) => !changedIds.has(id))) {
-        nextChunks.push(chunk);
-        continue;
-      }
-      const unchangedMarkers = ((await regionFiles.readMarkers(chunk)) ?? []).filter(
-        ({ id }) => !changedIds.has(id),
-      );
-      nextChunks.push(...(await writeChunks([...unchangedMarkers, ...(additionsByChunk.get(chunk) ?? [])])));
-    }
-    return nextChunks;
   }
 
   // `regionHistory` also matches a marker that has moved to another region.
@@ -111,63 +57,70 @@ export function createRegionTransfer({
       ['updatedAt', '>', new Date(updatedAfter)],
     ],
     orderBy: [['updatedAt', 'asc']],
+    timeoutMs: READ_TIMEOUT_MS,
   });
 
   async function downloadChanges(chunks, updatedAfter, cursor = null) {
-    const query = {
-      ...buildChangeQuery(updatedAfter),
-      limit: CHANGE_PAGE_SIZE,
-      cursor,
-      timeoutMs: READ_TIMEOUT_MS,
-    };
-    const { documents, nextCursor } = await runAbortable(database.queryDocuments('markers', query));
-    const nextChunks = documents.length > 0 ? await applyChanges(chunks, documents) : chunks;
+    const query = { ...buildChangeQuery(updatedAfter), limit: CHANGE_PAGE_SIZE, cursor };
+    const { documents, nextCursor } = await scope.waitForRequest(database.queryDocuments('markers', query));
+    const nextChunks = await applyChanges({
+      regionFiles,
+      createId,
+      regionName,
+      chunks,
+      changedMarkers: documents,
+    });
     return nextCursor ? downloadChanges(nextChunks, updatedAfter, nextCursor) : nextChunks;
   }
 
+  async function downloadAllChunks(entry) {
+    const progress = { loadedBytes: 0, totalBytes: sumBy(entry.chunks, 'byteCount') };
+    const downloads = entry.chunks.map(async ({ version, byteCount }) => {
+      const chunk = await downloadChunk(version);
+      progress.loadedBytes += byteCount;
+      onProgress(progress);
+      return chunk;
+    });
+    const chunks = await scope.waitForTasks(downloads);
+    return entry.updatedAt > entry.builtAt ? downloadChanges(chunks, entry.builtAt) : chunks;
+  }
+
   /** Resolves to null when the changes alone are too many, or do not reproduce the server's region. */
-  async function updateChunks(region, entry) {
-    if (entry.builtAt > region.updatedAt) {
-      const changeCount = await runAbortable(
-        database.countDocuments('markers', buildChangeQuery(region.updatedAt)),
-      );
-      if (changeCount > MAX_CHANGE_COUNT) return null;
+  async function updatePreviousChunks(entry) {
+    if (!previousRegion || previousRegion.isDamaged) return null;
+    if (entry.builtAt > previousRegion.updatedAt) {
+      const countRequest = database.countDocuments('markers', buildChangeQuery(previousRegion.updatedAt));
+      if ((await scope.waitForRequest(countRequest)) > MAX_CHANGE_COUNT) return null;
     }
-    const chunks = await downloadChanges(region.chunks, region.updatedAt);
+    const chunks = await downloadChanges(previousRegion.chunks, previousRegion.updatedAt);
     return sumBy(chunks, 'checksum') === entry.checksum ? chunks : null;
   }
 
-  async function readEntry() {
-    await manifests.updateManifests();
-    // Here and Map find a region's markers through the tile manifests, so those must be on the device too.
-    await Promise.all(MANIFEST_NAMES.map(manifests.getEntries));
-    const entry = (await manifests.getEntries('regions')).find(({ name }) => name === regionName);
-    if (!entry) throw new AppError('not-found', `The regions manifest has no entry named ${regionName}`);
-    return entry;
-  }
-
-  async function transferOnce(previousRegion) {
-    const entry = await runAbortable(readEntry());
-    if (previousRegion && isRegionCurrent(previousRegion, entry)) return previousRegion;
-    let chunks =
-      previousRegion && !previousRegion.isDamaged ? await updateChunks(previousRegion, entry) : null;
-    if (!chunks) {
-      chunks = await downloadChunks(entry);
-      if (entry.updatedAt > entry.builtAt) chunks = await downloadChanges(chunks, entry.builtAt);
+  /** The tiles that the region shares with another. Without them, an area near its border is incomplete. */
+  async function findBorderEntries(chunks, tileEntries) {
+    const findTileKey = createTileFinder(tileEntries);
+    const markerCounts = new Map();
+    for (const chunk of chunks) {
+      const tileKeys = ((await regionFiles.readSummaries(chunk)) ?? []).map(findTileKey);
+      for (const key of tileKeys) markerCounts.set(key, (markerCounts.get(key) ?? 0) + 1);
     }
-    if (abortError) throw abortError;
-    const { name, markerCount, byteCount, checksum, updatedAt } = entry;
-    return { name, markerCount, byteCount, checksum, updatedAt, downloadedAt: Date.now(), chunks };
+    return tileEntries.filter(
+      (entry) => markerCounts.has(entry.key) && markerCounts.get(entry.key) < countMarkers(entry),
+    );
   }
 
-  /** Resolves to the region's next index, or to `previousRegion` itself when nothing changed. */
-  function runTransfer(previousRegion) {
-    return transferOnce(previousRegion).catch((error) => {
-      if (error.reason !== 'chunk-replaced') throw error;
-      abortError = null;
-      return transferOnce(previousRegion);
-    });
+  async function downloadBorderTile({ key, version }) {
+    const tile = { regionName, name: `${key}_${version}`, key, version };
+    const isStored = (await regionFiles.readSummaries(tile)) !== null;
+    if (!isStored) await regionFiles.writeSummaries(tile, getPayload(await readDocument(getTilePath(key))));
+    return tile;
   }
 
-  return { runTransfer, abortTransfer };
+  const { tileEntries, entry } = await scope.waitForRequest(readManifests());
+  if (previousRegion && isRegionCurrent(previousRegion, entry)) return previousRegion;
+  const chunks = (await updatePreviousChunks(entry)) ?? (await downloadAllChunks(entry));
+  const borderEntries = await findBorderEntries(chunks, tileEntries);
+  const borderTiles = await scope.waitForTasks(borderEntries.map(downloadBorderTile));
+  const { name, markerCount, byteCount, checksum, updatedAt } = entry;
+  return { name, markerCount, byteCount, checksum, updatedAt, downloadedAt: Date.now(), chunks, borderTiles };
 }

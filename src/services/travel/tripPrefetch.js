@@ -14,6 +14,7 @@ import {
 // A plan made of stops has straight legs, which the road follows only roughly.
 const PLAN_TILE_RADIUS_M = 25_000;
 const MAX_PLAN_TEXT_COUNT = 300;
+const RECENT_PASS_COUNT = 30;
 
 /** Each returned function resolves to whether everything arrived, and continues where it stopped. */
 export function createTripPrefetch({ sessions, markers, history, settings }) {
@@ -46,7 +47,9 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
       position,
       motion,
     });
-    if (!(await markers.prefetchTexts(likelyMarkers)).isComplete) return false;
+    // The user may open these at the next stop, where there can be no signal.
+    const passedMarkers = session.passedMarkers.slice(-RECENT_PASS_COUNT).map(({ marker }) => marker);
+    if (!(await markers.prefetchTexts([...likelyMarkers, ...passedMarkers])).isComplete) return false;
     lastPrefetch = { sessionId: session.id, position };
     return true;
   }

@@ -83,3 +83,13 @@ test('the offline Catalog pages through every downloaded marker in order', async
     listIds(sortByDistance(texasMarkers, AUSTIN)),
   );
 });
+
+test('a Catalog that began online does not continue from the downloaded regions alone', async () => {
+  const { backend, markers } = await createDevice(['Oklahoma']);
+  const { nextCursor } = await markers.getCatalogPage({ sort: 'name' });
+  backend.setFault('unreachable');
+
+  const request = markers.getCatalogPage({ sort: 'name', cursor: nextCursor });
+
+  await expect(request).rejects.toMatchObject({ code: 'unavailable' });
+});

@@ -2,6 +2,7 @@ import { getBoundsAround } from '../../../../domain/geo.js';
 import {
   OUTDATED_ANSWER_DELAY_MS,
   PARTIAL_ANSWER_DELAY_MS,
+  RETRY_INTERVAL_MS,
 } from '../../../../src/services/markers/responseTimes.js';
 import { buildMarker } from '../../../support/markerFactories.js';
 import { createMarkerServices } from '../../../support/markerServices.js';
@@ -68,6 +69,19 @@ test('returning to the foreground picks up a change', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listIds((await getNearest(services)).markers)).toEqual([addedMarker.id]);
+});
+
+test('answers stop being offline when the server recovers with no change of network', async () => {
+  const { backend, services } = await createWarmDevice(buildMarkerGrid(10));
+  backend.setFault('unreachable');
+  services.manifests.start();
+  await jest.advanceTimersByTimeAsync(0);
+  expect((await getNearest(services)).isOffline).toBe(true);
+
+  backend.setFault(null);
+  await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+  expect((await getNearest(services)).isOffline).toBe(false);
 });
 
 test('concurrent queries share each read', async () => {

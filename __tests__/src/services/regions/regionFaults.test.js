@@ -1,4 +1,5 @@
 import { AppError } from '../../../../domain/errors.js';
+import { RETRY_INTERVAL_MS } from '../../../../src/services/markers/responseTimes.js';
 import {
   countChunkReads,
   createRegionDevice,
@@ -11,7 +12,7 @@ import { AUSTIN, listIds } from '../../../support/tileFactories.js';
 
 const [firstMarker, lastMarker] = [texasMarkers[0], texasMarkers.at(-1)];
 const renameMarkers = (markers) => markers.map((marker) => ({ ...marker, title: 'Renamed' }));
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** Runs `action` once, when the server has answered two chunk reads. */
 function interruptAfterTwoChunks(device, action) {
@@ -53,6 +54,9 @@ async function createDamagedDevice(pathSuffix, contentText = firstMarker.id) {
   return restartDevice(device);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('an interrupted download', () => {
   test('is not used as a downloaded region', async () => {
     const { regions } = await createInterruptedDevice();
@@ -84,11 +88,25 @@ describe('an interrupted download', () => {
     expect(await readStoredSummaries(device)).toHaveLength(texasMarkers.length);
   });
 
+  test('resumes when the server answers again with no change of network', async () => {
+    const device = await createRegionDevice();
+    device.regions.start();
+    device.backend.setFault('unreachable');
+    await device.regions.downloadRegion('Texas');
+
+    device.backend.setFault(null);
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
+
+    expect(await readStoredSummaries(device)).toHaveLength(texasMarkers.length);
+  });
+
   test('starts again when an import replaces the chunks', async () => {
     const device = await createRegionDevice();
     interruptAfterTwoChunks(device, () => device.backend.importMarkers(renameMarkers(texasMarkers)));
+    device.regions.start();
 
-    await device.regions.downloadRegions(['Texas']);
+    await device.regions.downloadRegion('Texas');
+    await jest.advanceTimersByTimeAsync(RETRY_INTERVAL_MS);
 
     expect((await readStoredSummaries(device)).map(({ title }) => title)).toEqual(
       texasMarkers.map(() => 'Renamed'),

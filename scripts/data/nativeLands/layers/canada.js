@@ -3,7 +3,7 @@
 export const canadaLands = {
   sourceId: 'canada-lands',
   path: 'native-lands-canada/aboriginal-lands.geojson.gz',
-  maxToleranceM: 200,
+  maxToleranceM: 400,
   toFields: ({ name }) => ({
     key: name,
     type: 'present_day_land',

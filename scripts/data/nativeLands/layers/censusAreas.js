@@ -1,4 +1,5 @@
 // Present-day American Indian, Alaska Native and Native Hawaiian areas of the US Census Bureau.
+import { getPresentDayName } from '../nationNames.js';
 
 const AREA_NAMES_BY_ACRONYM = {
   ANVSA: 'Alaska Native Village Area',
@@ -16,6 +17,7 @@ export const censusAreas = {
     type: kind === 'statistical' ? 'statistical_area' : 'present_day_land',
     name: censusName
       .replace(/[A-Z]{4,5}$/, (acronym) => AREA_NAMES_BY_ACRONYM[acronym] ?? acronym)
-      .replace(' (state) ', ' State '),
+      .replace(' (state) ', ' State ')
+      .replace(/^Creek\b/, getPresentDayName),
   }),
 };

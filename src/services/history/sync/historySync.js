@@ -41,14 +41,14 @@ export function createHistorySync({ owners, database, callFunction, entitlement 
   }
 
   async function syncCollections(context, collectionNames) {
-    const setSyncStatus = (syncStatus) => context.isSignedIn() && owners.store.setState({ syncStatus });
-    setSyncStatus('syncing');
+    const updateStore = (changes) => context.isSignedIn() && owners.store.setState(changes);
+    updateStore({ syncStatus: 'syncing' });
     try {
       await pullClears(context);
       for (const name of collectionNames) await syncCollection(context, name);
-      setSyncStatus('idle');
+      updateStore({ syncStatus: 'idle', hasSynced: true });
     } catch (error) {
-      setSyncStatus('failed');
+      updateStore({ syncStatus: 'failed' });
       throw error;
     }
   }
