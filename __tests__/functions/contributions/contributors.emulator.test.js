@@ -53,6 +53,6 @@ it('accepts contributions again after an unblock', async () => {
 });
 
 it('refuses a request that arrives while the account is being deleted', async () => {
-  await server.firestore.doc(`users/${MEMBER_ID}`).update({ isDeleting: true });
+  await server.firestore.doc(`users/${MEMBER_ID}`).delete();
   await expect(server.addSubmission()).rejects.toMatchObject({ code: 'permission-denied' });
 });

@@ -1,3 +1,6 @@
+import { getMarkerChecksum } from '../../../domain/regionChunks/chunkCodec.js';
+import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
+import { readConsistently } from '../../../functions/src/collection/derivedDocuments.js';
 import { setContributorBlocked } from '../../../functions/src/contributions/contributors.js';
 import { deleteUserContributions } from '../../../functions/src/contributions/deleteUserContributions.js';
 import { closeReports } from '../../../functions/src/contributions/reports.js';
@@ -5,6 +8,7 @@ import {
   approveSubmission,
   rejectSubmission,
 } from '../../../functions/src/contributions/submissionReview.js';
+import { listStoredMarkers } from '../../support/collectionDatabase.js';
 import {
   createContributionServer,
   MEMBER_ID,
@@ -54,6 +58,12 @@ describe('for a user who contributed and moderated', () => {
 
   it('keeps the approved marker, with no creator', async () => {
     expect(await server.listDocuments('markers')).toMatchObject([{ status: 'active', createdBy: null }]);
+  });
+
+  it('keeps the region’s checksum equal to that of its markers', async () => {
+    const { regionEntries } = await readConsistently(server.firestore, readManifests);
+    const checksum = getMarkerChecksum(await listStoredMarkers(server.firestore));
+    expect(regionEntries).toMatchObject([{ checksum }]);
   });
 
   it('keeps only the published photo', async () => {

@@ -5,10 +5,6 @@ import { FORMAT_VERSION, logModeratorAction } from './documents.js';
 /** Per user and UTC day. */
 export const DAILY_LIMITS = { submissions: 50, reports: 100, photos: 250 };
 
-function isActiveUser(snapshot) {
-  return snapshot.exists && !snapshot.get('isDeleting');
-}
-
 /**
  * Counts one contribution, or refuses it. It reads and then writes, so call it after the transaction's reads.
  * Reading the user here keeps a request in flight from outliving account deletion.
@@ -16,7 +12,7 @@ function isActiveUser(snapshot) {
 export async function consumeQuota({ firestore, transaction }, { userId, resource }) {
   const reference = firestore.doc(`contributors/${userId}`);
   const [user, contributor] = await transaction.getAll(firestore.doc(`users/${userId}`), reference);
-  if (!isActiveUser(user)) throw new AppError('permission-denied', 'The account is deleted or being deleted');
+  if (!user.exists) throw new AppError('permission-denied', `users/${userId} does not exist`);
   if (contributor.get('isBlocked')) {
     throw new AppError('permission-denied', 'The contributor is blocked', {
       reason: 'contributor-blocked',
@@ -45,7 +41,8 @@ export async function consumeQuota({ firestore, transaction }, { userId, resourc
 
 export function setContributorBlocked({ firestore }, { moderatorId, contributorId, isBlocked }) {
   return firestore.runTransaction(async (transaction) => {
-    if (!isActiveUser(await transaction.get(firestore.doc(`users/${contributorId}`)))) {
+    const user = await transaction.get(firestore.doc(`users/${contributorId}`));
+    if (!user.exists) {
       throw new AppError('not-found', `User ${contributorId} does not exist`, {
         userMessage: 'This contributor has deleted their account.',
       });

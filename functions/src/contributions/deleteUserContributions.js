@@ -1,5 +1,4 @@
 // Removes a user's id from every contribution record. Each step finds what is left, so a retry is safe.
-import { FieldValue } from 'firebase-admin/firestore';
 
 const PAGE_SIZE = 200;
 
@@ -34,9 +33,9 @@ export async function deleteUserContributions({ firestore, uid }) {
     if (snapshot.get('state') === 'open') transaction.delete(snapshot.ref);
     else transaction.update(snapshot.ref, { userId: null });
   });
-  // Tiles do not hold `createdBy`. The new `updatedAt` replaces the copy in downloaded regions.
+  // No tile or region chunk holds `createdBy`. `updatedAt` stays, because each region's checksum includes it.
   await drainQuery(queryByUser('markers', 'createdBy'), (transaction, snapshot) =>
-    transaction.update(snapshot.ref, { createdBy: null, updatedAt: FieldValue.serverTimestamp() }),
+    transaction.update(snapshot.ref, { createdBy: null }),
   );
   await drainQuery(queryByUser('photos', 'userId'), deleteDocument);
   await drainQuery(queryByUser('pushMessages', 'userId'), deleteDocument);
