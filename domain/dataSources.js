@@ -10,8 +10,8 @@ const OPEN_GOVERNMENT_CANADA = {
   attribution:
     'Contains information licensed under the Open Government Licence – Canada. Outlines simplified.',
 };
-// A build includes a source with this licence only when the operator names it.
-const UNCONFIRMED = { license: 'License not confirmed', licenseUrl: null, isLicenseUnconfirmed: true };
+// A real project gets a source with this licence only when the operator names it.
+const UNCONFIRMED = { license: 'Terms set by the agency', licenseUrl: null, isLicenseUnconfirmed: true };
 
 const PLACE_SOURCES = [
   {
@@ -173,15 +173,32 @@ const NATIVE_LAND_SOURCES = [
   },
 ];
 
+const GEOGRAPHY_SOURCES = [
+  {
+    id: 'geonames',
+    name: 'GeoNames',
+    publisher: 'GeoNames',
+    url: 'https://www.geonames.org/',
+    attribution: 'City names and positions from GeoNames.',
+    ...CC_BY,
+  },
+  {
+    id: 'natural-earth',
+    name: 'Natural Earth',
+    publisher: 'Natural Earth',
+    url: 'https://www.naturalearthdata.com/',
+    attribution:
+      'Province outlines from Natural Earth, with states and counties from the U.S. Census Bureau.',
+    ...PUBLIC_DOMAIN,
+  },
+];
+
 /** `[{ id, kind, name, publisher, url, license, licenseUrl, attribution, isLicenseUnconfirmed? }]` */
 export const DATA_SOURCES = [
   ...PLACE_SOURCES.map((source) => ({ ...source, kind: 'places' })),
   ...NATIVE_LAND_SOURCES.map((source) => ({ ...source, kind: 'native_lands' })),
+  ...GEOGRAPHY_SOURCES.map((source) => ({ ...source, kind: 'geography' })),
 ];
-
-export const UNCONFIRMED_SOURCE_IDS = DATA_SOURCES.filter((source) => source.isLicenseUnconfirmed).map(
-  (source) => source.id,
-);
 
 export function getDataSource(sourceId) {
   const source = DATA_SOURCES.find(({ id }) => id === sourceId);

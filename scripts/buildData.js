@@ -3,18 +3,18 @@ import { Option, program } from 'commander';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { UNCONFIRMED_SOURCE_IDS } from '../domain/dataSources.js';
 import { formatInteger } from '../domain/format.js';
 import { buildCollection } from './data/buildCollection.js';
 import { createDataFiles } from './data/dataFiles.js';
 import { selectDatasets } from './data/datasets/index.js';
 import { NATIVE_LAND_LAYERS } from './data/nativeLands/layers/index.js';
 import { OUTPUT_DIRECTORY, writeCollection } from './data/writeCollection.js';
+import { createIncludeOption, listExcludedSources } from './unconfirmedSources.js';
 
 const projectDirectory = path.resolve(import.meta.dirname, '..');
 
-async function buildData({ dataDirectory, include }) {
-  const datasets = selectDatasets(include);
+async function buildData({ dataDirectory, production, include }) {
+  const datasets = selectDatasets(production ? listExcludedSources(include) : []);
   if (!existsSync(dataDirectory)) {
     throw new Error(`DATA_DIRECTORY ${dataDirectory} does not exist. docs/data.md lists the files it needs.`);
   }
@@ -40,12 +40,8 @@ program
       .env('DATA_DIRECTORY')
       .default(path.resolve(projectDirectory, '../shared/data'), '../shared/data'),
   )
-  .option(
-    '--include <ids>',
-    `comma-separated sources to add although their licence is unconfirmed: ${UNCONFIRMED_SOURCE_IDS.join(',')}`,
-    (ids) => ids.split(','),
-    [],
-  )
+  .option('--production', 'leave out the sources whose licence is unconfirmed')
+  .addOption(createIncludeOption().implies({ production: true }))
   .action(buildData);
 
 await program.parseAsync().catch((error) => program.error(error.message));

@@ -4,7 +4,6 @@ import { stat } from 'node:fs/promises';
 
 import { execaNode } from 'execa';
 
-import { UNCONFIRMED_SOURCE_IDS } from '../../domain/dataSources.js';
 import { getNativeLandAssetStatus } from '../../scripts/data/nativeLands/assetFiles.js';
 import { importFile } from '../../scripts/import/importFile.js';
 import { runWithProgressBars } from '../../scripts/import/progressBars.js';
@@ -27,8 +26,7 @@ const REAL_COLLECTION = {
   async prepare() {
     if (existsSync(MARKERS_PATH) && (await getNativeLandAssetStatus(process.cwd())) === 'real') return;
     console.log(`Building the collection from ${DATA_DIRECTORY}.`);
-    const args = ['--include', UNCONFIRMED_SOURCE_IDS.join(',')];
-    const { failed } = await execaNode('scripts/buildData.js', args, { stdio: 'inherit', reject: false });
+    const { failed } = await execaNode('scripts/buildData.js', { stdio: 'inherit', reject: false });
     if (failed)
       throw new CommandError('The collection did not build. "npm run dev -- --sample" runs without it.');
   },

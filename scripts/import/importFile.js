@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { isTerritoryMarker } from '../../domain/marker.js';
+import { assertNoExcludedSource } from '../unconfirmedSources.js';
 import { importCollection } from './importCollection.js';
 import { readMarkerFile } from './readMarkerFile.js';
 
@@ -16,8 +17,16 @@ async function readNativeLands(markerFilePath) {
 }
 
 /** See `readMarkerFile` for `encoding` and `onRejectedRow`, and `importCollection` for the rest. */
-export async function importFile({ firestore, filePath, encoding, onRejectedRow, onProgress }) {
+export async function importFile({
+  firestore,
+  filePath,
+  encoding,
+  excludedSources = [],
+  onRejectedRow,
+  onProgress,
+}) {
   const markers = await readMarkerFile(filePath, { encoding, onRejectedRow });
+  assertNoExcludedSource(markers, excludedSources);
   const nativeLands = markers.some(isTerritoryMarker) ? await readNativeLands(filePath) : [];
   return importCollection({ firestore, markers, nativeLands, onProgress });
 }

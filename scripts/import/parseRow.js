@@ -6,6 +6,7 @@ import { formatLocality } from '../../domain/format.js';
 import { CATEGORY_LABELS } from '../../domain/labels.js';
 import { REGIONS } from '../../domain/regions.js';
 import { isValidId } from '../../domain/schemas.js';
+import { foldTitle } from '../../domain/titles.js';
 import { convertHmdbFields, isHmdbRow } from './hmdbFields.js';
 import { foldLabel, rowSchema } from './rowSchema.js';
 
@@ -23,7 +24,7 @@ function describeIssue({ path: [field], message }, fields) {
 /** Row numbers such as 1, 2, 3 repeat between files, so they identify a marker only with its source. */
 function getMarkerId({ id, source, title, lat, lng }) {
   if (isValidId(id)) return id.toLowerCase();
-  const identity = id && source ? [source, id] : [title, lat, lng, id];
+  const identity = id && source ? [source, id] : [foldTitle(title), lat, lng, id];
   return createNameBasedUuid(JSON.stringify(identity), ID_NAMESPACE);
 }
 

@@ -1,8 +1,7 @@
 // Groups marker changes into batches that each fit one Firestore transaction.
 import sortBy from 'lodash/sortBy.js';
 
-import { createTileFinder } from '../../domain/tiles/applyMarkerChanges.js';
-import { getMarkerKey } from '../../domain/tiles/tileKeys.js';
+import { createTileFinder, getMarkerKey } from '../../domain/tiles/tileKeys.js';
 
 // A commit may have 10 MiB with its index entries, and in the emulator 4 MiB without them. These limits leave
 // room for the manifests and for the tiles that a batch adds.

@@ -11,7 +11,11 @@ import { TextLink } from '../components/common/TextLink.js';
 import { useOpenExternal } from '../hooks/useOpenExternal.js';
 import { SPACING } from '../theme/layout.js';
 
-const SECTION_TITLES = { places: 'Markers and places', native_lands: 'Native lands' };
+const SECTION_TITLES = {
+  places: 'Markers and places',
+  native_lands: 'Native lands',
+  geography: 'Cities and borders',
+};
 
 function DataSource({ source: { name, attribution, license, url, licenseUrl } }) {
   const { openUrl } = useOpenExternal();

@@ -110,6 +110,13 @@ describe('fields', () => {
     expect(retitled.markers[0].id).toBe(original.markers[0].id);
   });
 
+  it('keeps the id of a row whose title changed only in case and punctuation', async () => {
+    const original = await readRecords({ title: "St. Mary's Well" });
+    const retyped = await readRecords({ title: 'ST MARY’S WELL' });
+
+    expect(retyped.markers[0].id).toBe(original.markers[0].id);
+  });
+
   it('gives different ids to unrelated rows that are both numbered 1', async () => {
     expect((await readRecords({ id: 1 }, { id: 1, title: 'Old Mill' })).markers).toHaveLength(2);
   });

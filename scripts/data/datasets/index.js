@@ -4,7 +4,6 @@
 //   subjectType       `place` (the default), `sign` for a physical marker, `settlement` or `territory`
 //   registerNumber    the National Register listing that the record is about
 //   rejectionReason   set when the reader leaves the row out
-import { UNCONFIRMED_SOURCE_IDS } from '../../../domain/dataSources.js';
 import { atlas } from './atlas.js';
 import { blmSites } from './blmSites.js';
 import { gnisHistories } from './gnisHistories.js';
@@ -43,15 +42,6 @@ const DATASETS = [
   pennsylvaniaMarkers,
 ];
 
-/** The datasets with a confirmed licence, and those of `includedSourceIds`. */
-export function selectDatasets(includedSourceIds) {
-  const unknownId = includedSourceIds.find((id) => !UNCONFIRMED_SOURCE_IDS.includes(id));
-  if (unknownId !== undefined) {
-    throw new Error(
-      `--include must name some of ${UNCONFIRMED_SOURCE_IDS.join(',')}, received "${unknownId}"`,
-    );
-  }
-  return DATASETS.filter(
-    ({ sourceId }) => !UNCONFIRMED_SOURCE_IDS.includes(sourceId) || includedSourceIds.includes(sourceId),
-  );
+export function selectDatasets(excludedSources) {
+  return DATASETS.filter(({ sourceId }) => !excludedSources.some(({ id }) => id === sourceId));
 }

@@ -54,6 +54,13 @@ function findNameInInscription(inscription) {
   ].find(isUsableName);
 }
 
+/** Empty when the address is only a link to a map. */
+function getAddressLine(address) {
+  if (/^https?:/.test(address)) return '';
+  const [firstLine] = address.split(',');
+  return truncateAtWord(/\p{L}{3}/u.test(firstLine) ? firstLine : address, MAX_HEADING_LENGTH);
+}
+
 export function getPlaqueTitle(row) {
   if (!row.title.includes('№')) {
     const subjects = row.title
@@ -63,10 +70,6 @@ export function getPlaqueTitle(row) {
   }
   // A plaque on a town trail starts with its number: "5a. Sunnyside Farm".
   const inscription = row.inscription.trim().replace(/^\d{1,2}[a-z]?\.\s+/, '');
-  const [addressLine] = row.address.split(',');
-  const address = truncateAtWord(
-    /\p{L}{3}/u.test(addressLine) ? addressLine : row.address,
-    MAX_HEADING_LENGTH,
-  );
+  const address = getAddressLine(row.address);
   return findNameInInscription(inscription) ?? (address ? `Plaque at ${address}` : `Plaque in ${row.area}`);
 }

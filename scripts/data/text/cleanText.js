@@ -39,6 +39,8 @@ export function cleanLine(text) {
     .replace(/(?<=\p{Ll}{3}[.!?]|\d{4}\.)(?=\p{Lu}\p{Ll})/gu, ' ')
     .replace(/(?<=\p{L}\.)\.(?= \p{Lu}|$)/gu, '')
     .replace(/(?<=\p{L})[´`]/gu, '’')
+    .replace(/(?<=\p{Ll})["“](?=\p{Lu})/gu, ' $&')
+    .replace(/(?<=\d)--(?=\d)/g, '–')
     .replace(/ +(?=[,;]|\.(?: |$)(?!\.))/g, '')
     .replace(/ {2,}/g, ' ')
     .trim();

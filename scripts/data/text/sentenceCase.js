@@ -5,7 +5,7 @@ import once from 'lodash/once.js';
 
 import { isAcronym } from './titles.js';
 
-const UPPER_CASE_RUN_PATTERN = /(?<!\p{L})\p{Lu}[^\p{Ll}\n]{60,}(?!\p{L})/gu;
+const UPPER_CASE_RUN_PATTERN = /(?<!\p{L})\p{Lu}[^\p{Ll}\n]{40,}(?!\p{L})/gu;
 const WORD_PATTERN = /\p{L}+(?:['’]\p{L}+)?/gu;
 // A word after a lower-case letter and a space cannot owe its capital to the start of a sentence.
 const MID_SENTENCE_WORD_PATTERN = /(?<=\p{Ll},? )\p{L}+(?:['’]\p{L}+)?/gu;

@@ -1,5 +1,4 @@
 import { blmSites } from '../../../../scripts/data/datasets/blmSites.js';
-import { selectDatasets } from '../../../../scripts/data/datasets/index.js';
 import { michiganMarkers } from '../../../../scripts/data/datasets/michiganMarkers.js';
 import { northCarolinaMarkers } from '../../../../scripts/data/datasets/northCarolinaMarkers.js';
 import { npsParks } from '../../../../scripts/data/datasets/npsParks.js';
@@ -12,25 +11,6 @@ import { virginiaMarkers } from '../../../../scripts/data/datasets/virginiaMarke
 import { createMemoryDataFiles, readRecord } from '../../../support/dataFactories.js';
 
 const PROSE = 'The mill ground corn for the whole valley until a flood took its dam.';
-
-describe('selectDatasets', () => {
-  const listStateIds = (sourceIds) =>
-    selectDatasets(sourceIds)
-      .map(({ id }) => id)
-      .filter((id) => id.endsWith('-markers'));
-
-  test('leaves out the state sets by default', () => {
-    expect(listStateIds([])).toEqual([]);
-  });
-
-  test('adds only the named state set', () => {
-    expect(listStateIds(['texas'])).toEqual(['texas-markers']);
-  });
-
-  test('refuses an unknown name', () => {
-    expect(() => selectDatasets(['texsa'])).toThrow('received "texsa"');
-  });
-});
 
 describe('National Park Service', () => {
   const place = {

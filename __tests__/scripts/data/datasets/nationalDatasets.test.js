@@ -123,6 +123,7 @@ test.each([
   [{ inscription: 'On this spot stood the Alder Theatre, which burned.' }, 'Alder Theatre'],
   [{ inscription: 'Former police station. Built in 1862.' }, 'Former police station'],
   [{ inscription: 'This stone was laid in 1900.' }, 'Plaque at 1 Mill Lane'],
+  [{ address: 'https://maps.example.com/1', area: 'Alder' }, 'Plaque in Alder'],
 ])('titles the plaque %j "%s"', async (fields, expected) => {
   const row = {
     title: 'Blue plaque № 1',

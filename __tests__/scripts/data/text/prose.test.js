@@ -8,6 +8,8 @@ test.each([
   ['decodes entities', 'Mill &amp; dam', 'Mill & dam'],
   ['keeps paragraphs', 'One.\r\n\r\n\r\nTwo.', 'One.\n\nTwo.'],
   ['separates joined sentences', 'It burned.The town moved.', 'It burned. The town moved.'],
+  ['separates an opening quotation mark', 'It printed the"Echo."', 'It printed the "Echo."'],
+  ['joins a range with one dash', 'Ada (1816--1888)', 'Ada (1816–1888)'],
   ['drops decorative asterisks', 'It burned.***', 'It burned.'],
 ])('cleanText %s', (_, text, expected) => {
   expect(cleanText(text)).toBe(expected);
