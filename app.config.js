@@ -17,6 +17,7 @@ module.exports = {
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Hands-free reading continues with the screen off.
@@ -26,6 +27,7 @@ module.exports = {
   },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-foreground.png',
       monochromeImage: './assets/brand/adaptive-foreground.png',

@@ -81,19 +81,16 @@ test('the next page keeps the first page’s origin after the user has moved', a
 });
 
 test('scrolling on after the signal is lost switches the whole list to the downloaded regions', async () => {
-  const texasMarkers = SAMPLE_MARKERS.filter(
-    ({ region, status }) => region === 'Texas' && status === 'active',
-  );
-  const services = await openCatalog({ position: AUSTIN });
-  await findTitles();
-  await services.regions.downloadRegions(['Texas']);
-  await services.markers.getCatalogPage({ sort: 'distance', origin: AUSTIN });
+  const { position, regions } = await renderApp({ account: await createAccount('pro'), position: AUSTIN });
+  await Promise.all([position.refreshPosition(), regions.downloadRegions(['Texas'])]);
+  await userEvent.press(screen.getByRole('tab', { name: 'Catalog' }));
   await findTitles();
   setAirplaneMode(true);
 
   fireEvent(screen.getByTestId('catalog-list'), 'endReached');
 
-  expect(await screen.findByText(`${texasMarkers.length} markers`)).toBeOnTheScreen();
+  const { markerCount } = regions.store.getState().downloadedRegions.Texas;
+  expect(await screen.findByText(`${markerCount} markers`)).toBeOnTheScreen();
 });
 
 test('Retry loads a catalog that failed', async () => {

@@ -10,7 +10,8 @@ import { recheckStaleSubscriptions } from '../../functions/src/entitlements/rech
 import { createOwnRecords } from '../../src/services/contributions/ownRecords.js';
 import { pullCollection } from '../../src/services/history/sync/pullCollection.js';
 import { createModerationService } from '../../src/services/moderation/moderationService.js';
-import { createRegionTransfer } from '../../src/services/regions/regionTransfer.js';
+import { createAbortScope } from '../../src/services/regions/abortScope.js';
+import { transferRegion } from '../../src/services/regions/regionTransfer.js';
 import { createMemoryAdapters } from '../support/memoryAdapters.js';
 
 // Equality filters alone need no composite index.
@@ -46,13 +47,11 @@ const QUERY_RUNNERS_BY_FILE = {
   },
   'src/services/regions/regionTransfer.js': (database) => {
     const changedRegion = { name: 'Texas', chunks: [], builtAt: 1, updatedAt: 2 };
-    const manifests = { updateManifests: async () => {}, getEntries: async () => [changedRegion] };
-    return createRegionTransfer({
-      regionName: 'Texas',
-      database,
-      manifests,
-      onProgress: () => {},
-    }).runTransfer(null);
+    const manifests = {
+      updateManifests: async () => {},
+      getEntries: async (name) => (name === 'regions' ? [changedRegion] : []),
+    };
+    return transferRegion({ database, manifests }, { regionName: 'Texas', scope: createAbortScope() });
   },
 };
 

@@ -8,8 +8,6 @@ import { buildManifestDocuments, readManifests } from './manifestDocuments.js';
 import { decodeTile } from './tileCodec.js';
 import { createTileFinder } from './tileKeys.js';
 
-export { createTileFinder };
-
 async function updateTiles({ entries, previousMarkers, markers, readDocument }) {
   const findTileKey = createTileFinder(entries);
   const changedIds = new Set(markers.map(({ id }) => id));

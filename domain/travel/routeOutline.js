@@ -1,4 +1,5 @@
 // Reduces a route to a few points in a square, for a thumbnail.
+import { sampleEvenly } from '../collections.js';
 import {
   getBoundsCenter,
   getEnclosingBounds,
@@ -14,8 +15,7 @@ const MAX_POINT_COUNT = 60;
 export function buildRouteOutline(routeSegments) {
   const route = routeSegments.flatMap(decodeSegment);
   if (route.length < 2) return [];
-  const stride = Math.ceil(route.length / MAX_POINT_COUNT);
-  const positions = route.filter((_, index) => index % stride === 0 || index === route.length - 1);
+  const positions = sampleEvenly(route, MAX_POINT_COUNT);
   const bounds = getEnclosingBounds(positions);
   const center = getBoundsCenter(bounds);
   const lngScale = Math.cos(center.lat * RADIANS_PER_DEGREE);

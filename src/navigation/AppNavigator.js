@@ -10,14 +10,13 @@ import { useSetting } from '../hooks/useSettings.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
 import { useTheme } from '../theme/ThemeProvider.js';
 import { navigationRef } from './navigationRef.js';
-import { MODALS, SCREENS } from './routes/index.js';
+import { MODAL_SCREENS, PUSHED_SCREENS, TAB_SCREENS } from './routes.js';
 import { TabBar } from './TabBar.js';
 import { TABS } from './tabs.js';
 import { useDeepLinks } from './useDeepLinks.js';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-const PUSHED_SCREENS = Object.entries(SCREENS).filter(([name]) => !TABS.some((tab) => tab.name === name));
 
 function renderScreen([name, component]) {
   return <Stack.Screen key={name} name={name} component={component} />;
@@ -40,7 +39,7 @@ function ScreenStack({ initialRouteName, children }) {
       screenLayout={renderErrorBoundary}
     >
       {children}
-      {PUSHED_SCREENS.map(renderScreen)}
+      {Object.entries(PUSHED_SCREENS).map(renderScreen)}
     </Stack.Navigator>
   );
 }
@@ -50,11 +49,7 @@ function Tabs() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name }) => (
         <Tab.Screen key={name} name={`${name}Tab`}>
-          {() => (
-            <ScreenStack initialRouteName={name}>
-              {renderScreen([name, SCREENS[name] ?? SCREENS.NotFound])}
-            </ScreenStack>
-          )}
+          {() => <ScreenStack initialRouteName={name}>{renderScreen([name, TAB_SCREENS[name]])}</ScreenStack>}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -81,7 +76,7 @@ export function AppNavigator() {
         {renderScreen(hasCompletedOnboarding ? ['Tabs', Tabs] : ['Onboarding', OnboardingScreen])}
         {/* Not `presentation: 'modal'`: on iOS that would cover sheets and toasts. */}
         <Stack.Group screenOptions={{ animation: modalAnimation, gestureEnabled: false }}>
-          {Object.entries(MODALS).map(renderScreen)}
+          {Object.entries(MODAL_SCREENS).map(renderScreen)}
         </Stack.Group>
       </ScreenStack>
     </NavigationContainer>

@@ -22,7 +22,7 @@ export function useDeepLinks(isNavigatorReady) {
   useEffect(() => {
     if (!isNavigatorReady) return undefined;
     linking.getInitialUrl().then(openSystemUrl);
-    Promise.resolve(notifications.getInitialUrl()).then(openLink);
+    openLink(notifications.getInitialUrl());
     const unsubscribeFromUrls = linking.subscribeToUrls(openSystemUrl);
     const unsubscribeFromTaps = notifications.subscribeToTaps(openLink);
     return () => {

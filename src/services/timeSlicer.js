@@ -1,5 +1,4 @@
 // Divides long work into blocks, so that touches and frames are handled in between.
-import { yieldToEventLoop } from './yieldToEventLoop.js';
 
 const MAX_BLOCK_DURATION_MS = 16;
 
@@ -8,7 +7,7 @@ export function createTimeSlicer() {
   let blockStartedAt = Date.now();
   return async function yieldIfDue() {
     if (Date.now() - blockStartedAt < MAX_BLOCK_DURATION_MS) return;
-    await yieldToEventLoop();
+    await new Promise((resolve) => setTimeout(resolve, 0));
     blockStartedAt = Date.now();
   };
 }

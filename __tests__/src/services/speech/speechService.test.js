@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { mockControls as audio } from 'expo-audio';
 import { mockControls as engine, stop as interruptEngine } from 'expo-speech';
 
@@ -5,7 +7,6 @@ import { createAudioSession } from '../../../../src/adapters/audioSession.js';
 import { createTextToSpeech } from '../../../../src/adapters/textToSpeech.js';
 import { createSettingsService } from '../../../../src/services/settings/settingsService.js';
 import { createSpeechService } from '../../../../src/services/speech/speechService.js';
-import { yieldToEventLoop } from '../../../../src/services/yieldToEventLoop.js';
 import { buildMarker, buildMarkerSummary } from '../../../support/markerFactories.js';
 import { createMarkerServices } from '../../../support/markerServices.js';
 import { createMemoryBackend } from '../../../support/memoryBackend.js';
