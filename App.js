@@ -4,7 +4,6 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -14,7 +13,7 @@ import { ConfirmDialogHost } from './src/components/feedback/ConfirmDialog.js';
 import { RenderErrorBoundary } from './src/components/feedback/RenderErrorBoundary.js';
 import { ToastHost } from './src/components/feedback/Toast.js';
 import { useAppQueryClient } from './src/hooks/useAppQueryClient.js';
-import { ServicesContext } from './src/hooks/useServices.js';
+import { ServicesContext, useServices } from './src/hooks/useServices.js';
 import { useSetting } from './src/hooks/useSettings.js';
 import { AppNavigator } from './src/navigation/AppNavigator.js';
 import { ThemeProvider, useTheme } from './src/theme/ThemeProvider.js';
@@ -23,6 +22,7 @@ import { FONT_ASSETS } from './src/theme/typography.js';
 SplashScreen.preventAutoHideAsync();
 
 function AppStatusBar() {
+  const { StatusBar } = useServices().statusBar;
   return <StatusBar style={useTheme().colorScheme === 'dark' ? 'light' : 'dark'} />;
 }
 

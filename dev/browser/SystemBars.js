@@ -6,21 +6,23 @@ import { Icon } from '../../src/components/common/Icon.js';
 import { useIsOnline } from '../../src/hooks/useIsOnline.js';
 import { RADII } from '../../src/theme/layout.js';
 import { useStyles, useTheme } from '../../src/theme/ThemeProvider.js';
+import { useStatusBarStyle } from './standIns/statusBar.js';
 
 export function SystemBars() {
   const styles = useStyles(createStyles);
   const { colorScheme } = useTheme();
+  const color = useStatusBarStyle() === 'light' ? 'onImage' : 'textPrimary';
   const networkIcons = useIsOnline() ? ['cellular', 'wifi'] : ['airplane'];
   return (
     <View testID={`system-bars-${colorScheme}`} aria-hidden style={styles.container}>
       <View style={styles.statusBar}>
-        <AppText variant="title" style={styles.time}>
+        <AppText variant="title" color={color} style={styles.time}>
           9:41
         </AppText>
         {networkIcons.map((name) => (
-          <Icon key={name} name={name} size={16} />
+          <Icon key={name} name={name} size={16} color={color} />
         ))}
-        <Icon name="battery-full" size={22} />
+        <Icon name="battery-full" size={22} color={color} />
       </View>
       <View style={styles.homeIndicator} />
     </View>

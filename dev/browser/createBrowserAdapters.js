@@ -16,6 +16,7 @@ import { createNativeLandAssetsStandIn } from './standIns/nativeLandAssets.js';
 import { createNotificationsStandIn } from './standIns/notifications.js';
 import { createPhotoPickerStandIn } from './standIns/photoPicker.js';
 import { createSharingStandIn } from './standIns/sharing.js';
+import { StatusBarStandIn } from './standIns/statusBar.js';
 import { createTextToSpeechStandIn } from './standIns/textToSpeech.js';
 
 /** @param options Each stand-in's options, by adapter name. */
@@ -39,6 +40,7 @@ export function createBrowserAdapters(options) {
     notifications: createNotificationsStandIn(options.notifications),
     photoPicker: createPhotoPickerStandIn(options.photoPicker),
     sharing: createSharingStandIn(),
+    statusBar: { StatusBar: StatusBarStandIn },
     storage: createStorage(),
     textToSpeech: createTextToSpeechStandIn(),
   };

@@ -1,5 +1,6 @@
 // The adapters for the phone's own services.
 import { randomUUID } from 'expo-crypto';
+import { StatusBar } from 'expo-status-bar';
 
 import { createAppState } from './appState.js';
 import { createAudioSession } from './audioSession.js';
@@ -40,6 +41,7 @@ export function createDeviceAdapters() {
     notifications: createNotifications(),
     photoPicker: createPhotoPicker(),
     sharing: createSharing(),
+    statusBar: { StatusBar },
     storage: createStorage(),
     textToSpeech: createTextToSpeech(),
   };

@@ -5,6 +5,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CircularBadge } from '../components/common/CircularBadge.js';
+import { Icon } from '../components/common/Icon.js';
 import { DrivingControls } from '../components/travel/DrivingControls.js';
 import { DrivingMap } from '../components/travel/DrivingMap.js';
 import { DrivingPanel } from '../components/travel/DrivingPanel.js';
@@ -44,6 +46,11 @@ function DrivingArea({ session }) {
         )}
         <TravelNotice />
       </View>
+      {!mapCenter && (
+        <CircularBadge phrases={['Waiting for your position']} color="textMuted" style={styles.badge}>
+          <Icon name="locate-outline" size={40} color="textMuted" />
+        </CircularBadge>
+      )}
       <DrivingControls />
     </View>
   );
@@ -91,4 +98,5 @@ const createStyles = (colors) =>
       paddingBottom: CONTROLS_OFFSET,
     },
     cards: { gap: SPACING.sm, pointerEvents: 'box-none' },
+    badge: { alignSelf: 'center' },
   });

@@ -1,7 +1,8 @@
 // The nearest city, the native land the user is on and the closest markers.
 import { useMutation } from '@tanstack/react-query';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { AppRefreshControl } from '../components/common/AppRefreshControl.js';
 import { ListRow } from '../components/common/ListRow.js';
 import { Screen, ScreenBody } from '../components/common/Screen.js';
 import { SectionHeader } from '../components/common/SectionHeader.js';
@@ -20,13 +21,11 @@ import { usePositionState } from '../hooks/usePosition.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStartSubmission } from '../hooks/useStartSubmission.js';
 import { SPACING } from '../theme/layout.js';
-import { useTheme } from '../theme/ThemeProvider.js';
 
 const CLOSEST_MARKER_COUNT = 20;
 
 function Surroundings({ position, isApproximate }) {
   const services = useServices();
-  const { colors } = useTheme();
   const openTab = useOpenTab();
   const startSubmission = useStartSubmission();
   const hasVisits = useVisitedIds().size > 0;
@@ -42,15 +41,7 @@ function Surroundings({ position, isApproximate }) {
   return (
     <ScreenBody
       testID="here-content"
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<AppRefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />}
     >
       <NearestCityHeader position={position} cityQuery={cityQuery} />
       <NativeLandCard position={position} />

@@ -23,7 +23,7 @@ import { useVisitedAt } from '../hooks/useHistory.js';
 import { useMarker } from '../hooks/useMarkerQueries.js';
 import { useOpenTab } from '../hooks/useOpenTab.js';
 
-const HERO_HEIGHT = 250;
+const MAX_HERO_HEIGHT = 250;
 const REFUSAL_CODES = ['not-found', 'permission-denied'];
 const OFFLINE_MESSAGE = 'This marker’s text isn’t on your phone yet. It will load when you have signal.';
 
@@ -82,7 +82,7 @@ export function MarkerDetailScreen({ route, navigation }) {
     <Screen isFullBleed>
       <HeroBody
         title={markerOrSummary.title}
-        heroHeight={HERO_HEIGHT}
+        maxHeroHeight={MAX_HERO_HEIGHT}
         hero={<MarkerHero marker={markerOrSummary} visitedAt={visitedAt} />}
         headerActions={
           canModerate && (

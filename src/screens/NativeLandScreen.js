@@ -20,7 +20,7 @@ import { usePosition } from '../hooks/usePosition.js';
 import { CATEGORY_STYLES } from '../theme/categories.js';
 import { NotFoundScreen } from './NotFoundScreen.js';
 
-const HERO_HEIGHT = 170;
+const MAX_HERO_HEIGHT = 170;
 const { color } = CATEGORY_STYLES.native_land;
 const FILL_COLOR = `${color}38`;
 
@@ -64,7 +64,7 @@ export function NativeLandScreen({ route }) {
     <Screen isFullBleed>
       <HeroBody
         title={nativeLand.name}
-        heroHeight={HERO_HEIGHT}
+        maxHeroHeight={MAX_HERO_HEIGHT}
         hero={<ContourBackground category="native_land" seedText={nativeLand.id} />}
       >
         <View style={styles.type}>

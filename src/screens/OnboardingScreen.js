@@ -47,6 +47,7 @@ const PAGES = [
 
 export function OnboardingScreen() {
   const { settings } = useServices();
+  const { StatusBar } = useServices().statusBar;
   const [pageIndex, setPageIndex] = useState(0);
   const page = PAGES[pageIndex];
   const isLastPage = pageIndex === PAGES.length - 1;
@@ -56,6 +57,7 @@ export function OnboardingScreen() {
 
   return (
     <Screen isFullBleed>
+      <StatusBar style="light" />
       <ScreenBody bounces={false} contentStyle={styles.body}>
         <Animated.View key={page.category} entering={FadeIn} style={styles.picture}>
           <ContourBackground category={page.category} seedText={page.title} />

@@ -8,10 +8,10 @@ import { Button } from '../components/common/Button.js';
 import { FloatingHeader } from '../components/common/FloatingHeader.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { Screen, ScreenFooter } from '../components/common/Screen.js';
+import { Banner } from '../components/feedback/Banner.js';
 import { useConfirmation } from '../components/feedback/ConfirmDialog.js';
 import { ErrorState } from '../components/feedback/ErrorState.js';
 import { ListSkeleton, SkeletonBlock } from '../components/feedback/Skeleton.js';
-import { StateMessage } from '../components/feedback/StateMessage.js';
 import { useShowToast } from '../components/feedback/Toast.js';
 import { useRouteMapHeight } from '../components/map/RouteMap.js';
 import { MarkerRow } from '../components/marker/MarkerRow.js';
@@ -32,11 +32,11 @@ function EmptyList({ result, searchQuery: { error, refetch } }) {
   if (!result) return <ListSkeleton rowCount={3} />;
   if (!result.isComplete) return null;
   return (
-    <StateMessage
-      isCompact
+    <Banner
       icon="flag-outline"
       title="No markers this close"
       message="Look farther off the route to find some."
+      style={styles.emptyNotice}
     />
   );
 }
@@ -120,4 +120,5 @@ export function RoutePlanDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl },
+  emptyNotice: { marginTop: SPACING.sm },
 });

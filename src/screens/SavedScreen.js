@@ -1,10 +1,11 @@
 // The user's saved markers, newest first.
 import { FlashList } from '@shopify/flash-list';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FEATURES } from '../../domain/access.js';
 import { formatCount, formatLocality } from '../../domain/format.js';
 import { FeatureGuard } from '../components/account/FeatureGuard.js';
+import { AppRefreshControl } from '../components/common/AppRefreshControl.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { Screen, ScreenBody } from '../components/common/Screen.js';
 import { SectionHeader } from '../components/common/SectionHeader.js';
@@ -18,7 +19,6 @@ import { useHistorySync } from '../hooks/useHistoryMutations.js';
 import { useOpenMarker } from '../hooks/useOpenMarker.js';
 import { useOpenTab } from '../hooks/useOpenTab.js';
 import { SPACING } from '../theme/layout.js';
-import { useTheme } from '../theme/ThemeProvider.js';
 
 function EmptyState() {
   const openTab = useOpenTab();
@@ -43,7 +43,6 @@ function EmptyState() {
 }
 
 function SavedMarkerList({ savedMarkers }) {
-  const { colors } = useTheme();
   const visitedIds = useVisitedIds();
   const openMarker = useOpenMarker();
   const sync = useHistorySync();
@@ -78,14 +77,7 @@ function SavedMarkerList({ savedMarkers }) {
       }
       // Undo can restore the first row, which would otherwise appear above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={sync.isPending}
-          onRefresh={sync.mutate}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-        />
-      }
+      refreshControl={<AppRefreshControl refreshing={sync.isPending} onRefresh={sync.mutate} />}
       contentContainerStyle={styles.list}
     />
   );

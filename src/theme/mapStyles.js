@@ -2,7 +2,7 @@
 
 export const MAP_COLORS = {
   dark: {
-    land: '#14161D',
+    land: '#0F1116',
     water: '#142A3B',
     park: '#1D2721',
     road: '#2C2F38',
@@ -11,12 +11,12 @@ export const MAP_COLORS = {
     label: '#A3A19E',
   },
   light: {
-    land: '#E8DFD0',
-    water: '#B7CDD1',
-    park: '#CFD3B8',
-    road: '#F8F4EC',
-    highway: '#C9BBA4',
-    border: '#9A9080',
+    land: '#DDD2BE',
+    water: '#A9C3C9',
+    park: '#C3C9A8',
+    road: '#F4EFE6',
+    highway: '#B8A78B',
+    border: '#8C8170',
     label: '#55534F',
   },
 };

@@ -22,7 +22,8 @@ export function createFilesStandIn(rootName) {
 
   function getUri(path) {
     const content = contents.get(path) ?? '';
-    return isDataUri(content) ? content : `data:text/plain,${encodeURIComponent(content)}`;
+    // The fragment gives two files with the same content different URIs.
+    return isDataUri(content) ? `${content}#${path}` : `data:text/plain,${encodeURIComponent(content)}`;
   }
 
   async function readText(path) {

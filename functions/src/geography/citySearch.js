@@ -12,7 +12,7 @@ function splitWords(text) {
 }
 
 function getProminence(city, origin) {
-  return (city.population + 1) / (LOCAL_DISTANCE_M + (origin ? getDistanceM(origin, city) : 0));
+  return Math.sqrt(city.population + 1) / (LOCAL_DISTANCE_M + (origin ? getDistanceM(origin, city) : 0));
 }
 
 export function createCitySearch(cities) {

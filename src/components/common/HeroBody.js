@@ -1,12 +1,12 @@
 // A scrolling body that opens with a picture under the status bar. Once the picture has scrolled away,
 // a solid bar with the title keeps the text clear of the status bar and the back button.
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
 import { BackgroundFade } from '../marker/BackgroundFade.js';
@@ -15,11 +15,14 @@ import { FloatingHeader } from './FloatingHeader.js';
 
 const BAR_HEIGHT = 64;
 const CONTENT_OVERLAP = 56;
+const MAX_HERO_WINDOW_RATIO = 0.28;
 
-export function HeroBody({ title, hero, heroHeight, headerActions, children }) {
+export function HeroBody({ title, hero, maxHeroHeight, headerActions, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const { StatusBar } = useServices().statusBar;
+  const heroHeight = Math.min(maxHeroHeight, useWindowDimensions().height * MAX_HERO_WINDOW_RATIO);
   const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   function handleScroll(event) {

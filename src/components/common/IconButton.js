@@ -46,6 +46,6 @@ const createStyles = (colors) =>
       borderRadius: 14,
       backgroundColor: colors.surface,
     },
-    overlay: { backgroundColor: colors.imageOverlay },
+    overlay: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.imageOverlay },
     primary: { backgroundColor: colors.accent },
   });

@@ -1,13 +1,13 @@
 // A list over an infinite query, with pull to refresh and a footer for the next page.
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getUserMessage } from '../../../domain/errors.js';
 import { SPACING } from '../../theme/layout.js';
-import { useTheme } from '../../theme/ThemeProvider.js';
 import { Banner } from '../feedback/Banner.js';
 import { ListSkeleton } from '../feedback/Skeleton.js';
+import { AppRefreshControl } from './AppRefreshControl.js';
 
 function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} hasThumbnail={false} />;
@@ -23,7 +23,6 @@ function NextPageStatus({ query }) {
 
 /** Items need an `id`. Other props go to FlashList. */
 export function PagedList({ query, onRefresh, ...listProps }) {
-  const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
@@ -37,14 +36,7 @@ export function PagedList({ query, onRefresh, ...listProps }) {
       keyExtractor={(item) => item.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-        />
-      }
+      refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}

@@ -103,6 +103,6 @@ const createStyles = (colors) =>
       backgroundColor: colors.imageOverlay,
       pointerEvents: 'none',
     },
-    badge: { position: 'absolute', right: SPACING.screen, bottom: 72, pointerEvents: 'none' },
+    badge: { position: 'absolute', right: SPACING.screen, bottom: 64, zIndex: 1, pointerEvents: 'none' },
     badgeOnPhoto: { borderRadius: RADII.full, backgroundColor: colors.imageOverlay },
   });

@@ -22,8 +22,9 @@ export function RoutePlanHeading({ summary, result, progress, onCorridorChange, 
   const units = useSetting('units');
   const visitedIds = useVisitedIds();
   const distance = getLongDistanceParts(summary.distanceM, units);
+  const isCountKnown = result?.isComplete || result?.routeMarkers.length > 0;
   const formatMarkerCount = (predicate) =>
-    result ? formatInteger(result.routeMarkers.filter(predicate).length) : '–';
+    isCountKnown ? formatInteger(result.routeMarkers.filter(predicate).length) : '–';
   const statistics = [
     { value: distance.value, label: distance.unitName },
     { value: formatMarkerCount(() => true), label: 'Markers' },
@@ -32,6 +33,7 @@ export function RoutePlanHeading({ summary, result, progress, onCorridorChange, 
   return (
     <View style={styles.heading}>
       <Headline caption="Planned drive" text={summary.name} isSmall />
+      {summary.sourceType === 'stops' && <StraightLineNotice />}
       <StatisticsRow statistics={statistics} />
       <AppText variant="caption" color="textMuted" aria-hidden>
         {CORRIDOR_LABEL}
@@ -42,7 +44,6 @@ export function RoutePlanHeading({ summary, result, progress, onCorridorChange, 
         value={summary.corridorM}
         onChange={onCorridorChange}
       />
-      {summary.sourceType === 'stops' && <StraightLineNotice />}
       {!result && <ProgressBar label="Searching along the route" progress={progress} />}
       {result?.isComplete === false && (
         <Banner

@@ -27,6 +27,12 @@ function TripHeading({ session }) {
           message="Part of this drive had no signal. The markers you passed there are added once you’re back online."
         />
       )}
+      {session.distanceM > 0 && session.routeSegments.length === 0 && (
+        <Banner
+          icon="phone-portrait-outline"
+          message="The route stays on the phone that recorded this trip."
+        />
+      )}
       <UnplayedMarkersButton session={session} />
     </View>
   );
