@@ -29,14 +29,16 @@ const PARAMS_BY_ROUTE = {
   TripDetail: { sessionId: session.id },
 };
 
-let account;
+let proModerator;
 
 beforeAll(async () => {
-  account = await createAccount('moderator');
-  await setTestSubscription(backend, { userId: account.uid, isActive: true });
+  proModerator = await createAccount('moderator');
+  await setTestSubscription(backend, { userId: proModerator.uid, isActive: true });
 });
 
 async function openLoadedRoute(routeName) {
+  // The Paywall closes at once for a subscriber.
+  const account = routeName === 'Paywall' ? undefined : proModerator;
   const { history, travel } = await renderApp({ account, position: AUSTIN });
   await Promise.all([history.saveSession(session), history.saveRoutePlan(plan), history.saveMarker(marker)]);
   if (routeName === 'Driving') await travel.startTrip();

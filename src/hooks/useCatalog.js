@@ -1,10 +1,10 @@
 // The catalog's pages for one sort order and the user's filter.
 import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy.js';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { removeDuplicateIds } from '../../domain/collections.js';
 import { getDistanceM } from '../../domain/geo.js';
 import { toFilterKey, useMarkerFilter } from './useMarkerFilter.js';
 import { usePosition } from './usePosition.js';
@@ -54,20 +54,15 @@ export function useCatalog(sort) {
   const { data, refetch } = query;
   // A marker that is renamed between two pages can be on both.
   const markers = useMemo(
-    () =>
-      uniqBy(
-        data?.pages.flatMap((page) => page.markers),
-        'id',
-      ),
+    () => removeDuplicateIds(data?.pages.flatMap((page) => page.markers) ?? []),
     [data],
   );
 
-  // Pages from the server and from downloaded regions list different markers, so they cannot be joined.
-  const isOffline = data?.pages.some((page) => page.isOffline);
-  const hasMixedSources = isOffline && data.pages.some((page) => !page.isOffline);
+  // Downloaded regions cannot continue the server's list, so the list starts again from them.
+  const isRestartNeeded = query.isFetchNextPageError && services.regions.listChunks().length > 0;
   useEffect(() => {
-    if (hasMixedSources) refetch();
-  }, [hasMixedSources, refetch]);
+    if (isRestartNeeded) refetch();
+  }, [isRestartNeeded, refetch]);
 
   async function refreshCatalog() {
     await Promise.allSettled([services.position.refreshPosition(), services.markers.refreshManifest()]);
@@ -79,5 +74,6 @@ export function useCatalog(sort) {
     await refetch();
   }
 
-  return { query, markers, totalCount: data?.pages[0].totalCount, isOffline, origin, refreshCatalog };
+  const { totalCount, isOffline } = data?.pages[0] ?? {};
+  return { query, markers, totalCount, isOffline, origin, refreshCatalog };
 }
