@@ -16,8 +16,6 @@ const TRANSFORMED_PACKAGES = [
   'entities',
   'expo',
   'firebase/',
-  'flatbush',
-  'flatqueue',
   'geokdbush',
   'iconv-lite',
   'jose',

@@ -16,3 +16,9 @@ export function sampleEvenly(items, count) {
   const stride = Math.ceil(items.length / count);
   return items.filter((_, index) => index % stride === 0 || index === items.length - 1);
 }
+
+/** Keeps the first item with each id. lodash's `uniqBy` takes several times as long on Hermes. */
+export function removeDuplicateIds(items) {
+  const seenIds = new Set();
+  return items.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+}

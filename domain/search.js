@@ -1,4 +1,6 @@
 // Title search, nearest first. The server runs it over the tiles and the device over downloaded regions.
+import maxBy from 'lodash/maxBy.js';
+
 import { getDistanceM } from './geo.js';
 import { DEFAULT_FILTER, matchesFilter } from './marker.js';
 import { createRanking } from './ranking.js';
@@ -42,7 +44,12 @@ function createMatcher(query) {
   if (phrase === '') return (_searchText, marker) => marker.title.includes(query);
   const terms = buildTerms(phrase);
   if (terms[0] === phrase) return (searchText) => searchText.includes(phrase);
-  return (searchText) => searchText.includes(phrase) || terms.every((term) => searchText.includes(term));
+  // Both kinds of match contain each long word, so one comparison rules out most titles.
+  const longWords = phrase.split(' ').filter((word) => word.length > MAX_SHORT_WORD_LENGTH);
+  const longestWord = maxBy(longWords, 'length') ?? '';
+  return (searchText) =>
+    searchText.includes(longestWord) &&
+    (searchText.includes(phrase) || terms.every((term) => searchText.includes(term)));
 }
 
 /** Searches several indexes, such as one per tile, as if they were one. */

@@ -12,6 +12,8 @@ import { CommandError, deferCleanup } from './runCommand.js';
 
 const FUNCTIONS_ENTRY_PATH = 'dev/functions/index.cjs';
 const DISCOVERY_TIMEOUT_S = 90;
+// The emulator starts a process for each concurrent call, and each would load its own search index.
+const MAX_CONCURRENT_CALL_COUNT = 3;
 
 /** The CLI takes ports only from a file, so this writes firebase.dev.json again with them. */
 async function writeConfig({ runDirectory, ports, host }) {
@@ -55,6 +57,7 @@ export async function startEmulators({ portOffset, lanHost, cliArguments = [] })
     env: {
       FUNCTIONS_BASE_URL: `http://${lanHost ?? LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/us-central1`,
       FUNCTIONS_DISCOVERY_TIMEOUT: DISCOVERY_TIMEOUT_S,
+      FUNCTIONS_EMULATOR_PARALLEL: MAX_CONCURRENT_CALL_COUNT,
       JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-Xmx3g',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

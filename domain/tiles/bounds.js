@@ -18,9 +18,16 @@ export function listCorners({ north, south, east, west }) {
   ];
 }
 
-export function intersectsBounds(first, second) {
-  if (first.south > second.north || second.south > first.north) return false;
-  return containsLng(first, second.west) || containsLng(second, first.west);
+/** The items whose `bounds` intersect `area`. It scans the manifest at every fix, so it makes no call per item. */
+export function selectIntersecting(items, area) {
+  const { north, south } = area;
+  const matches = [];
+  for (const item of items) {
+    const { bounds } = item;
+    if (bounds.south > north || bounds.north < south) continue;
+    if (containsLng(bounds, area.west) || containsLng(area, bounds.west)) matches.push(item);
+  }
+  return matches;
 }
 
 export function containsBounds(outer, inner) {

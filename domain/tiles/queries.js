@@ -1,11 +1,11 @@
 // The queries that tiles answer. Each is `{ includeInactive, findResult({ entries, readTile }) }`, so that a
 // caller can run it over the device's tiles or the server's.
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 
+import { removeDuplicateIds } from '../collections.js';
 import { getBoundsCenter, isInBounds } from '../geo.js';
 import { DEFAULT_FILTER, isTerritoryMarker, matchesFilter } from '../marker.js';
-import { getDistanceToBoundsM, intersectsBounds } from './bounds.js';
+import { getDistanceToBoundsM, selectIntersecting } from './bounds.js';
 import { countMarkers } from './manifestCodec.js';
 import { findNearestMarkers } from './nearest.js';
 import { findViewportPins } from './viewport.js';
@@ -14,18 +14,24 @@ function isDestination(marker, filter) {
   return !isTerritoryMarker(marker) && matchesFilter(marker, filter);
 }
 
+/** Nearest first, because the signal may not last for all of them. */
+function readAreaTiles({ entries, readTile }, bounds) {
+  const center = getBoundsCenter(bounds);
+  const areaEntries = sortBy(selectIntersecting(entries, bounds), (entry) =>
+    getDistanceToBoundsM(center, entry.bounds),
+  );
+  return Promise.all(areaEntries.map(readTile));
+}
+
+export function buildPrefetchQuery(bounds) {
+  return { includeInactive: false, findResult: (source) => readAreaTiles(source, bounds) };
+}
+
 export function buildAreaQuery(bounds, filter = DEFAULT_FILTER) {
-  async function findResult({ entries, readTile }) {
-    const center = getBoundsCenter(bounds);
-    // Nearest first, because the signal may not last for all of them.
-    const areaEntries = sortBy(
-      entries.filter((entry) => intersectsBounds(entry.bounds, bounds)),
-      (entry) => getDistanceToBoundsM(center, entry.bounds),
-    );
-    const tiles = await Promise.all(areaEntries.map(readTile));
+  async function findResult(source) {
+    const tiles = await readAreaTiles(source, bounds);
     const isMatch = (marker) => isInBounds(marker, bounds) && isDestination(marker, filter);
-    const markers = tiles.flatMap((summaries) => summaries.filter(isMatch));
-    return { markers: uniqBy(markers, 'id') };
+    return { markers: removeDuplicateIds(tiles.flatMap((summaries) => summaries.filter(isMatch))) };
   }
   return { includeInactive: filter.includeInactive, findResult };
 }

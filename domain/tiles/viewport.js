@@ -1,9 +1,8 @@
 // Decides what the map draws: real pins when few enough, otherwise clusters, mostly from the manifest's counts.
-import uniqBy from 'lodash/uniqBy.js';
-
+import { removeDuplicateIds } from '../collections.js';
 import { getLngSpanDegrees, isInBounds } from '../geo.js';
 import { matchesFilter } from '../marker.js';
-import { containsBounds, intersectsBounds } from './bounds.js';
+import { containsBounds, selectIntersecting } from './bounds.js';
 import { clusterPoints } from './clusters.js';
 import { countMarkers } from './manifestCodec.js';
 
@@ -35,16 +34,13 @@ function selectEntriesToRead(entries, bounds, categories) {
  */
 export async function findViewportPins({ entries, bounds, filter, readTile }) {
   const { categories } = filter;
-  const visibleEntries = entries.filter(
-    (entry) => intersectsBounds(entry.bounds, bounds) && countMarkers(entry, categories) > 0,
+  const visibleEntries = selectIntersecting(entries, bounds).filter(
+    (entry) => countMarkers(entry, categories) > 0,
   );
   const entriesToRead = selectEntriesToRead(visibleEntries, bounds, categories);
   const tiles = await Promise.all(entriesToRead.map(readTile));
   const isVisible = (marker) => isInBounds(marker, bounds) && matchesFilter(marker, filter);
-  const markers = uniqBy(
-    tiles.flatMap((summaries) => summaries.filter(isVisible)),
-    'id',
-  );
+  const markers = removeDuplicateIds(tiles.flatMap((summaries) => summaries.filter(isVisible)));
 
   const readEntries = new Set(entriesToRead.filter((_entry, index) => tiles[index].length > 0));
   const groups = visibleEntries

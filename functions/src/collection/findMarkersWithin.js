@@ -1,6 +1,6 @@
 // Finds the markers around a position by reading the few tiles that can hold them.
 import { getBoundsAround, getDistanceM } from '../../../domain/geo.js';
-import { intersectsBounds } from '../../../domain/tiles/bounds.js';
+import { selectIntersecting } from '../../../domain/tiles/bounds.js';
 import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
 import { readConsistently, readTiles } from './derivedDocuments.js';
 
@@ -9,8 +9,7 @@ export function findMarkersWithin({ firestore, origin, radiusM }) {
   const bounds = getBoundsAround(origin, radiusM);
   return readConsistently(firestore, async (readDocument) => {
     const { tileEntries } = await readManifests(readDocument);
-    const nearbyEntries = tileEntries.filter((entry) => intersectsBounds(entry.bounds, bounds));
-    const tiles = await readTiles(nearbyEntries, readDocument);
+    const tiles = await readTiles(selectIntersecting(tileEntries, bounds), readDocument);
     return tiles
       .flat()
       .filter((marker) => getDistanceM(origin, marker) <= radiusM)

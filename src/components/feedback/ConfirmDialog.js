@@ -1,4 +1,5 @@
 // Asks before a destructive action.
+import { BlurView } from 'expo-blur';
 import { createContext, useCallback, useContext, useState } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 
@@ -39,6 +40,7 @@ export function ConfirmDialogHost({ children }) {
           animationType="fade"
           onRequestClose={() => closeDialog(false)}
         >
+          <BlurView intensity={16} style={StyleSheet.absoluteFill} />
           <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
             <Card style={styles.dialog}>
               <AppText variant="heading" role="heading">

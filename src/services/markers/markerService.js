@@ -5,7 +5,12 @@ import { createStore } from 'zustand/vanilla';
 import { FEATURES } from '../../../domain/access.js';
 import { getBoundsAround, getDistanceM } from '../../../domain/geo.js';
 import { DEFAULT_FILTER } from '../../../domain/marker.js';
-import { buildAreaQuery, buildNearestQuery, buildViewportQuery } from '../../../domain/tiles/queries.js';
+import {
+  buildAreaQuery,
+  buildNearestQuery,
+  buildPrefetchQuery,
+  buildViewportQuery,
+} from '../../../domain/tiles/queries.js';
 import { createCollectionQueries } from './collectionQueries.js';
 import { createMarkerDetails } from './markerDetails.js';
 import { createTileQueries } from './tileQueries.js';
@@ -62,7 +67,9 @@ export function createMarkerService(dependencies) {
 
   /** Resolves to `{ isComplete }`. Never rejects for a failed read. */
   async function prefetchTiles({ origin, radiusM }) {
-    const { isComplete } = await tileQueries.runWithServer(buildAreaQuery(getBoundsAround(origin, radiusM)));
+    const { isComplete } = await tileQueries.runWithServer(
+      buildPrefetchQuery(getBoundsAround(origin, radiusM)),
+    );
     return { isComplete };
   }
 

@@ -1,7 +1,6 @@
 // Search and Catalog over downloaded regions, one chunk at a time so that the screen stays responsive.
-import uniqBy from 'lodash/uniqBy.js';
-
 import { getCatalogPage, mergeCatalogPages } from '../../../domain/catalog.js';
+import { removeDuplicateIds } from '../../../domain/collections.js';
 import { createSearchIndex, MAX_SEARCH_RESULT_COUNT, searchMarkers } from '../../../domain/search.js';
 import { findNearestMarkers } from '../../../domain/tiles/nearest.js';
 import { createTimeSlicer } from '../timeSlicer.js';
@@ -46,7 +45,7 @@ export function createRegionSearch({ regions }) {
     }
     return {
       // A marker that moved can be in both an outdated region and a current one.
-      markers: uniqBy(page.markers, 'id'),
+      markers: removeDuplicateIds(page.markers),
       totalCount: page.totalCount,
       nextCursor: page.nextCursor && { ...page.nextCursor, isOffline: true },
       isOffline: true,

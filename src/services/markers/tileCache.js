@@ -1,11 +1,11 @@
 // Tiles by manifest entry: from memory, disk, a downloaded region or an outdated copy, or from the server.
-import uniqBy from 'lodash/uniqBy.js';
 import pMemoize from 'p-memoize';
 import QuickLRU from 'quick-lru';
 
+import { removeDuplicateIds } from '../../../domain/collections.js';
 import { AppError } from '../../../domain/errors.js';
 import { isInBounds } from '../../../domain/geo.js';
-import { intersectsBounds } from '../../../domain/tiles/bounds.js';
+import { selectIntersecting } from '../../../domain/tiles/bounds.js';
 import { getTilePath } from '../../../domain/tiles/documents.js';
 import { countMarkers } from '../../../domain/tiles/manifestCodec.js';
 import { decodeTile } from '../../../domain/tiles/tileCodec.js';
@@ -58,7 +58,7 @@ export function createTileCache({ manifests, regions, cacheFiles }) {
 
   /** The part of a tile that downloaded regions hold. */
   async function readRegionTile({ key, version, bounds }) {
-    const chunks = regions.listChunks().filter((chunk) => intersectsBounds(chunk.bounds, bounds));
+    const chunks = selectIntersecting(regions.listChunks(), bounds);
     if (chunks.length === 0) return [];
     const cacheKey = [key, version, ...chunks.map(({ name }) => name)].join();
     if (regionTiles.has(cacheKey)) return regionTiles.get(cacheKey);
@@ -87,7 +87,7 @@ export function createTileCache({ manifests, regions, cacheFiles }) {
     const outdatedSummaries = (storedTile?.summaries ?? []).filter(
       (summary) => !isInCurrentRegion(summary) && isInTile(summary, entry.key),
     );
-    const summaries = uniqBy([...outdatedSummaries, ...regionSummaries], 'id');
+    const summaries = removeDuplicateIds([...outdatedSummaries, ...regionSummaries]);
     return {
       summaries,
       isCurrent: summaries.length === countMarkers(entry) && summaries.every(isInCurrentRegion),

@@ -3,7 +3,16 @@ import minBy from 'lodash/minBy.js';
 
 import { groupBy } from '../../../domain/collections.js';
 import { getDistanceM, isInBounds } from '../../../domain/geo.js';
-import { encodeChunk, splitIntoChunks } from '../../../domain/regionChunks/chunkCodec.js';
+import { encodeChunk, splitIntoChunks, TARGET_CHUNK_BYTES } from '../../../domain/regionChunks/chunkCodec.js';
+
+// Above the target, so that a small change does not split a full chunk.
+const MAX_PAYLOAD_LENGTH = 1.25 * TARGET_CHUNK_BYTES;
+
+function encodePayloads(markers) {
+  if (markers.length === 0) return [];
+  const payload = encodeChunk(markers);
+  return payload.length <= MAX_PAYLOAD_LENGTH ? [payload] : splitIntoChunks(markers).map(encodeChunk);
+}
 
 function findNearestChunk(chunks, marker) {
   return (
@@ -20,10 +29,8 @@ export async function applyChanges({ regionFiles, createId, regionName, chunks, 
   const nextChunks = [];
 
   async function writeChunks(markers) {
-    for (const chunkMarkers of splitIntoChunks(markers)) {
-      nextChunks.push(
-        await regionFiles.writeChunk({ regionName, name: createId() }, encodeChunk(chunkMarkers)),
-      );
+    for (const payload of encodePayloads(markers)) {
+      nextChunks.push(await regionFiles.writeChunk({ regionName, name: createId() }, payload));
     }
   }
 

@@ -28,13 +28,22 @@ export function createDeferredLookups(dependencies) {
     return store.setState({ sessionIds }).catch(storageMonitor.reportWriteError);
   }
 
-  /** The current owner's sessions with lookups left, newest first. */
-  async function readUnfinishedSessions() {
+  /** The ids of the current owner's sessions that are active or have lookups left, newest first. */
+  function listUnfinishedIds() {
     const isVisible = (sessionId) => history.store.getState().sessions.some(({ id }) => id === sessionId);
-    const results = await Promise.all(
-      store.getState().sessionIds.filter(isVisible).map(sessions.readSession),
-    );
+    return store.getState().sessionIds.filter(isVisible);
+  }
+
+  async function readUnfinishedSessions() {
+    const results = await Promise.all(listUnfinishedIds().map(sessions.readSession));
     return results.filter((session) => session?.tracking);
+  }
+
+  function hasWork() {
+    const session = sessions.getActiveSession();
+    const isUpToDate =
+      session?.tracking.uncheckedRanges.length === 0 && listUnconfirmedLocalities(session).length === 0;
+    return listUnfinishedIds().some((id) => id !== session?.id || !isUpToDate);
   }
 
   async function checkRange(sessionId, range) {
@@ -93,8 +102,8 @@ export function createDeferredLookups(dependencies) {
   return {
     load: store.load,
     addSession: (sessionId) => updateSessionIds((sessionIds) => [sessionId, ...sessionIds]),
-    checkUncheckedRanges,
-    confirmLocalities,
+    rangesJob: { hasWork, runAttempt: checkUncheckedRanges },
+    localitiesJob: { hasWork, runAttempt: confirmLocalities },
     estimateLocalities,
   };
 }

@@ -6,15 +6,17 @@ import { AppError } from '../../../domain/errors.js';
 const RETRY_DELAY_MS = 20_000;
 
 /**
- * @param runAttempt Resolves to whether the work is complete. An AppError counts as a failure.
- * @returns `requestRun()`, which resolves to whether the latest attempt succeeded.
+ * @param job.hasWork Is called for every fix, so it must be synchronous and cheap.
+ * @param job.runAttempt Resolves to whether the work is complete. An AppError counts as a failure.
+ * @returns `requestRun()`, which gives, or resolves to, whether all the work is done.
  */
-export function createNetworkJob({ network }, runAttempt) {
+export function createNetworkJob({ network }, { hasWork, runAttempt }) {
   const runExclusive = pLimit(1);
   let failedAt = -Infinity;
   let nextRun;
 
   async function runIfDue() {
+    if (!hasWork()) return true;
     if (!network.isOnline()) {
       // The first attempt after a reconnection does not wait.
       failedAt = -Infinity;
@@ -30,6 +32,7 @@ export function createNetworkJob({ network }, runAttempt) {
   }
 
   return function requestRun() {
+    if (!hasWork()) return true;
     if (runExclusive.pendingCount === 0) nextRun = runExclusive(runIfDue);
     return nextRun;
   };

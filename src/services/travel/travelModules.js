@@ -36,10 +36,10 @@ export function createTravelModules(dependencies) {
   const lifecycle = createTripLifecycle({ ...context, fixRecorder, lookups });
 
   // Separate jobs, so that a long download does not delay the check of the road just driven.
-  const checkRanges = createNetworkJob(dependencies, lookups.checkUncheckedRanges);
-  const confirmLocalities = createNetworkJob(dependencies, lookups.confirmLocalities);
-  const prefetchSurroundings = createNetworkJob(dependencies, prefetch.prefetchSurroundings);
-  const prefetchPlan = createNetworkJob(dependencies, prefetch.prefetchPlan);
+  const checkRanges = createNetworkJob(dependencies, lookups.rangesJob);
+  const confirmLocalities = createNetworkJob(dependencies, lookups.localitiesJob);
+  const prefetchSurroundings = createNetworkJob(dependencies, prefetch.surroundingsJob);
+  const prefetchPlan = createNetworkJob(dependencies, prefetch.planJob);
 
   async function runLookups() {
     const hasFetchFailed = !(await checkRanges());

@@ -16,7 +16,10 @@ const PLAN_TILE_RADIUS_M = 25_000;
 const MAX_PLAN_TEXT_COUNT = 300;
 const RECENT_PASS_COUNT = 30;
 
-/** Each returned function resolves to whether everything arrived, and continues where it stopped. */
+// The user can choose another plan while the trip runs.
+const getPlanKey = ({ id, tracking }) => `${id}/${tracking.routePlanId}`;
+
+/** Returns two jobs for `createNetworkJob`. Each continues where it stopped. */
 export function createTripPrefetch({ sessions, markers, history, settings }) {
   let lastPrefetch = null;
   let planProgress = null;
@@ -24,17 +27,19 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
   const needsText = (marker) =>
     !history.hasVisited(marker.id) && isAlertEnabled(marker, settings.store.getState());
 
-  function isPrefetchDue(sessionId, position) {
+  function areSurroundingsDue() {
+    const session = sessions.getActiveSession();
+    const position = session?.tracking.recentFixes.at(-1);
+    if (!position) return false;
     return (
-      lastPrefetch?.sessionId !== sessionId ||
+      lastPrefetch?.sessionId !== session.id ||
       getDistanceM(lastPrefetch.position, position) >= PREFETCH_INTERVAL_M
     );
   }
 
   async function prefetchSurroundings() {
     const session = sessions.getActiveSession();
-    const position = session?.tracking.recentFixes.at(-1);
-    if (!position || !isPrefetchDue(session.id, position)) return true;
+    const position = session.tracking.recentFixes.at(-1);
     const motion = getMotion(session.tracking.recentFixes, HEADING_BASELINE_M);
     if (!(await markers.prefetchTiles(getPrefetchArea(position, motion))).isComplete) return false;
     const nearby = await markers.getMarkersWithin({
@@ -49,8 +54,10 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     });
     // The user may open these at the next stop, where there can be no signal.
     const passedMarkers = session.passedMarkers.slice(-RECENT_PASS_COUNT).map(({ marker }) => marker);
-    if (!(await markers.prefetchTexts([...likelyMarkers, ...passedMarkers])).isComplete) return false;
-    lastPrefetch = { sessionId: session.id, position };
+    const textMarkers = [...likelyMarkers, ...passedMarkers];
+    const newMarkers = textMarkers.filter(({ id }) => !lastPrefetch?.markerIds.has(id));
+    if (!(await markers.prefetchTexts(newMarkers)).isComplete) return false;
+    lastPrefetch = { sessionId: session.id, position, markerIds: new Set(textMarkers.map(({ id }) => id)) };
     return true;
   }
 
@@ -71,13 +78,18 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     return true;
   }
 
+  function isPlanDue() {
+    const session = sessions.getActiveSession();
+    if (!session?.tracking.routePlanId) return false;
+    return planProgress?.key !== getPlanKey(session) || planProgress.segments.length > 0;
+  }
+
   async function prefetchPlan() {
     const session = sessions.getActiveSession();
-    if (!session?.tracking.routePlanId) return true;
-    if (planProgress?.sessionId !== session.id) {
+    if (planProgress?.key !== getPlanKey(session)) {
       const routePlan = await history.readRoutePlan(session.tracking.routePlanId);
       const segments = [...(routePlan?.routeSegments ?? [])];
-      planProgress = { sessionId: session.id, segments, remainingTextCount: MAX_PLAN_TEXT_COUNT };
+      planProgress = { key: getPlanKey(session), segments, remainingTextCount: MAX_PLAN_TEXT_COUNT };
     }
     while (planProgress.segments.length > 0 && sessions.getActiveSession()?.id === session.id) {
       if (!(await prefetchPlanSegment(planProgress))) return false;
@@ -85,5 +97,8 @@ export function createTripPrefetch({ sessions, markers, history, settings }) {
     return true;
   }
 
-  return { prefetchSurroundings, prefetchPlan };
+  return {
+    surroundingsJob: { hasWork: areSurroundingsDue, runAttempt: prefetchSurroundings },
+    planJob: { hasWork: isPlanDue, runAttempt: prefetchPlan },
+  };
 }

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { mockControls as location } from 'expo-location';
 import { mockControls as notifications } from 'expo-notifications';
 
 import { encodeSegment } from '../../../../domain/routeSegments.js';
+import { buildStoredRoutePlan } from '../../../support/historyFactories.js';
 import { driveThrough, flushPromises, startTestTrip } from '../../../support/travelDriver.js';
 import {
   buildFix,
@@ -11,7 +10,6 @@ import {
   buildRoadMarker,
   offsetPosition,
   ROAD_ORIGIN,
-  STARTED_AT,
 } from '../../../support/travelFactories.js';
 
 const FAR_NORTH_M = 300_000;
@@ -43,23 +41,31 @@ describe('prefetching', () => {
     expect((await app.markers.getMarker(marker.id)).marker.text).toBe(marker.text);
   });
 
+  async function followPlan({ history, travel }, distanceM) {
+    const routeSegments = [encodeSegment([ROAD_ORIGIN, offsetPosition(distanceM)])];
+    const routePlan = buildStoredRoutePlan({ distanceM, routeSegments });
+    await history.saveRoutePlan(routePlan);
+    await travel.startTrip({ routePlan });
+  }
+
+  it('downloads the texts along a plan that replaces the trip’s first one', async () => {
+    const marker = buildRoadMarker(FAR_NORTH_M);
+    const app = await startTestTrip([marker, ...buildDistantTown()]);
+    await followPlan(app, 1000);
+    await driveThrough([buildFix(0)]);
+
+    await followPlan(app, FAR_NORTH_M + 1000);
+    await driveThrough([buildFix(100)]);
+    await app.setOnline(false);
+
+    expect((await app.markers.getMarker(marker.id)).marker.text).toBe(marker.text);
+  });
+
   it('downloads the texts along the whole of a route plan', async () => {
     const marker = buildRoadMarker(FAR_NORTH_M);
     const app = await startTestTrip([marker, ...buildDistantTown()]);
-    const routeSegments = [encodeSegment([ROAD_ORIGIN, offsetPosition(FAR_NORTH_M + 1000)])];
-    const routePlan = {
-      id: randomUUID(),
-      name: 'North',
-      createdAt: STARTED_AT,
-      sourceType: 'gpx',
-      corridorM: 500,
-      distanceM: FAR_NORTH_M,
-      stops: [],
-      routeSegments,
-    };
-    await app.history.saveRoutePlan(routePlan);
 
-    await app.travel.startTrip({ routePlan });
+    await followPlan(app, FAR_NORTH_M + 1000);
     await driveThrough([buildFix(0)]);
     await app.setOnline(false);
 
