@@ -48,6 +48,11 @@ export function createLocationTracking({
       await location.stopBackgroundUpdates();
       return mode === 'foreground' ? startForegroundUpdates() : mode;
     }
+    if (previousMode === 'background') {
+      // Android rejects a restart if the app has left the screen meanwhile. The running updates continue.
+      await location.startBackgroundUpdates().catch(() => {});
+      return 'background';
+    }
     // Android cannot start the updates from the background. A process launched there was launched by them.
     if (!appState.isForeground()) return previousMode === null ? 'background' : 'paused';
     return location.startBackgroundUpdates().then(() => 'background', startForegroundUpdates);

@@ -3,6 +3,7 @@ import { Accuracy, mockControls as location } from 'expo-location';
 import { mockControls as notifications } from 'expo-notifications';
 import { mockControls as taskManager } from 'expo-task-manager';
 
+import { setForeground } from '../../../support/device.js';
 import {
   driveThrough,
   flushPromises,
@@ -115,6 +116,31 @@ describe('a Pro trip', () => {
 
     await location.emitFixes(buildFixes(600, 900));
     await location.emitFixes(buildFixes(0, 500));
+
+    expect(app.getVisits()).toHaveLength(1);
+  });
+
+  it('keeps recording when the app is left again before its updates have restarted', async () => {
+    const app = await startProTrip([buildRoadMarker(500)]);
+    await switchForeground(false);
+
+    setForeground(true);
+    await switchForeground(false);
+    await driveThrough(buildFixes(0, 600));
+
+    expect(app.getVisits()).toHaveLength(1);
+  });
+
+  it('keeps recording when the system refuses to restart its updates', async () => {
+    const app = await startProTrip([buildRoadMarker(500)]);
+    await switchForeground(false);
+    jest.spyOn(app.location, 'startBackgroundUpdates').mockImplementationOnce(async () => {
+      setForeground(false);
+      throw new Error('A foreground service cannot start while the app is in the background');
+    });
+
+    await switchForeground(true);
+    await driveThrough(buildFixes(0, 600));
 
     expect(app.getVisits()).toHaveLength(1);
   });
