@@ -1,5 +1,6 @@
-// The audio session for speech: audible with the silent switch on and the screen off, over lowered music.
+// The iOS audio session for speech: audible with the silent switch on and the screen off, over lowered music.
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 const SPEECH_AUDIO_MODE = {
   playsInSilentMode: true,
@@ -9,6 +10,9 @@ const SPEECH_AUDIO_MODE = {
 const RELEASE_RETRY_DELAY_MS = 500;
 
 export function createAudioSession() {
+  // Android's speech engine needs no session, and setAudioModeAsync turns the speakerphone on there.
+  if (Platform.OS === 'android') return { activateSession: async () => {}, releaseSession: async () => {} };
+
   let releaseTimer;
   return {
     async activateSession() {
