@@ -6,11 +6,13 @@ import { AppError } from '../../../domain/errors.js';
 export const DEFAULT_TIMEOUT_MS = 15_000;
 
 // Firestore lite reports an unreachable server as `unknown`, and a callable as `internal`.
+// `resource-exhausted` is HTTP 429, which Cloud Run sends when every instance is busy.
 const UNAVAILABLE_CODES = [
   'unavailable',
   'unknown',
   'internal',
   'deadline-exceeded',
+  'resource-exhausted',
   'auth/network-request-failed',
 ];
 

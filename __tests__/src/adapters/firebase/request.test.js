@@ -13,6 +13,7 @@ test.each([
   ['a server that never answers', () => new Promise(() => {})],
   ['an unreachable Firestore', rejectWith({ code: 'unknown' })],
   ['an unreachable function', rejectWith({ code: 'functions/internal' })],
+  ['a function with no free instance', rejectWith({ code: 'functions/resource-exhausted' })],
 ])('reports %s as unavailable', async (_description, sendRequest) => {
   await expect(runRequest(OPTIONS, sendRequest)).rejects.toMatchObject({ code: 'unavailable' });
 });
