@@ -64,7 +64,8 @@ module.exports = {
         locationAlwaysAndWhenInUsePermission:
           'During a trip, Wayside uses your location in the background to alert you as you pass markers.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, so App Store Connect rejects a build without it.
+        motionUsagePermission: 'Wayside does not read or store your motion and fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

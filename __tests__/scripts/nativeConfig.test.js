@@ -23,11 +23,12 @@ const getUsageKeys = () =>
     (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
   );
 
-test('iOS asks only for location, the camera and photos', () => {
+test('iOS explains location, the camera, photos and the motion API that expo-location links', () => {
   expect(getUsageKeys().sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });
