@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { WriteBatch } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { createFakeReceipt } from '../../../dev/fakes/billing.js';
 import { createFakeReceiptVerifiers } from '../../../dev/functions/fakeReceiptVerifier.js';
 import { createTestAccount } from '../../../dev/testAccounts.js';
+import { groupBy } from '../../../domain/collections.js';
 import { SYNCED_COLLECTION_NAMES } from '../../../domain/history/records.js';
 import { setUserRole } from '../../../functions/src/accounts/users.js';
 import { createFunctions } from '../../../functions/src/createFunctions.js';
@@ -163,6 +165,8 @@ describe('after deleteAccount', () => {
 });
 
 describe('deleteAccount', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it('requires a recent sign-in', async () => {
     const request = { uid: await createUser(), signedInAt: Date.now() - 11 * 60_000 };
     await expect(runCallable(functions.deleteAccount, request)).rejects.toMatchObject({
@@ -177,6 +181,21 @@ describe('deleteAccount', () => {
       batch.set(firestore.doc(`visits/${uid}_${index}`), { userId: uid });
     await batch.commit();
     await callAs(uid, 'deleteAccount');
+    expect(await findCollectionsContaining(uid)).toEqual(new Set());
+  });
+
+  // The emulator does not count deleted documents toward a commit's limit of 10 MiB.
+  it.each(['photos', 'sessions'])('deletes fewer than 10 %s in one commit', async (collectionName) => {
+    const uid = await createUser();
+    await Promise.all(
+      Array.from({ length: 12 }, () => firestore.collection(collectionName).add({ userId: uid })),
+    );
+    const deleteSpy = jest.spyOn(WriteBatch.prototype, 'delete');
+
+    await callAs(uid, 'deleteAccount');
+
+    const deletionsByBatch = groupBy(deleteSpy.mock.contexts, (batch) => batch);
+    expect(Math.max(...Array.from(deletionsByBatch.values(), ({ length }) => length))).toBeLessThan(10);
     expect(await findCollectionsContaining(uid)).toEqual(new Set());
   });
 

@@ -2,6 +2,7 @@
 // goes last, so that an interrupted deletion can always be finished.
 import { SYNCED_COLLECTION_NAMES } from '../../../domain/history/records.js';
 import { deleteUserContributions } from '../contributions/deleteUserContributions.js';
+import { LARGE_DOCUMENT_PAGE_SIZE } from '../deletionLimits.js';
 
 const OWNED_COLLECTIONS = [...SYNCED_COLLECTION_NAMES, 'subscriptions', 'proGrants', 'entitlements'];
 const PAGE_SIZE = 500;
@@ -11,7 +12,8 @@ function ignoreMissingUser(error) {
 }
 
 async function deleteOwnedDocuments(firestore, collectionName, userId) {
-  const query = firestore.collection(collectionName).where('userId', '==', userId).select().limit(PAGE_SIZE);
+  const pageSize = collectionName === 'sessions' ? LARGE_DOCUMENT_PAGE_SIZE : PAGE_SIZE;
+  const query = firestore.collection(collectionName).where('userId', '==', userId).select().limit(pageSize);
   for (let page = await query.get(); !page.empty; page = await query.get()) {
     const batch = firestore.batch();
     page.forEach((snapshot) => batch.delete(snapshot.ref));

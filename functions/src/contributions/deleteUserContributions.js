@@ -1,18 +1,19 @@
 // Removes a user's id from every contribution record. Each step finds what is left, so a retry is safe.
+import { LARGE_DOCUMENT_PAGE_SIZE } from '../deletionLimits.js';
 
 const PAGE_SIZE = 200;
 
 /** `applyChange` must take each document out of `query`. A transaction keeps a concurrent approval whole. */
-async function drainQuery(query, applyChange) {
+async function drainQuery(query, applyChange, pageSize = PAGE_SIZE) {
   let documentCount;
   do {
     documentCount = await query.firestore.runTransaction(async (transaction) => {
       // The projection leaves out photo bytes.
-      const { docs } = await transaction.get(query.select('state').limit(PAGE_SIZE));
+      const { docs } = await transaction.get(query.select('state').limit(pageSize));
       docs.forEach((snapshot) => applyChange(transaction, snapshot));
       return docs.length;
     });
-  } while (documentCount === PAGE_SIZE);
+  } while (documentCount === pageSize);
 }
 
 function deleteDocument(transaction, snapshot) {
@@ -37,7 +38,7 @@ export async function deleteUserContributions({ firestore, uid }) {
   await drainQuery(queryByUser('markers', 'createdBy'), (transaction, snapshot) =>
     transaction.update(snapshot.ref, { createdBy: null }),
   );
-  await drainQuery(queryByUser('photos', 'userId'), deleteDocument);
+  await drainQuery(queryByUser('photos', 'userId'), deleteDocument, LARGE_DOCUMENT_PAGE_SIZE);
   await drainQuery(queryByUser('pushMessages', 'userId'), deleteDocument);
   for (const field of ['moderatorId', 'targetId']) {
     await drainQuery(queryByUser('moderationLog', field), (transaction, snapshot) =>
