@@ -51,7 +51,9 @@ export async function createMemoryBackend(initialMarkers = []) {
     for (const { name, updatedAt } of (await readManifests(readDocument)).regionEntries) {
       const { documents: chunkDocuments, chunks } = buildChunks(name, markersByRegion.get(name) ?? []);
       storeDocuments(chunkDocuments);
-      storeDocuments(await publishChunks({ regionName: name, chunks, builtAt: updatedAt, readDocument }));
+      const result = await publishChunks({ regionName: name, chunks, builtAt: updatedAt, readDocument });
+      storeDocuments(result.documents);
+      result.replacedPaths.forEach((path) => documents.delete(path));
     }
   }
 

@@ -24,14 +24,14 @@ export function buildChunks(regionName, markers) {
  * Call this in a transaction once the chunk documents are stored.
  *
  * @param builtAt The `updatedAt` of the region's manifest entry, read before its markers were.
- * @returns A Map from path to the new fields, or to null for a replaced chunk.
+ * @returns `documents`, a Map from path to the manifests' new fields, and the `replacedPaths` to delete afterwards.
  */
 export async function publishChunks({ regionName, chunks, builtAt, readDocument }) {
   const manifests = await readManifests(readDocument);
   const entry = manifests.regionEntries.find(({ name }) => name === regionName);
-  const deletions = entry.chunks
+  const replacedPaths = entry.chunks
     .filter((previous) => !chunks.some(({ version }) => version === previous.version))
-    .map(({ version }) => [getChunkPath(getRegionId(regionName), version), null]);
+    .map(({ version }) => getChunkPath(getRegionId(regionName), version));
   Object.assign(entry, { chunks, builtAt });
-  return new Map([...deletions, ...buildManifestDocuments(manifests)]);
+  return { documents: buildManifestDocuments(manifests), replacedPaths };
 }

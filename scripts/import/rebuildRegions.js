@@ -38,11 +38,14 @@ async function readRegionMarkers(firestore, { name, summaries }) {
 async function rebuildRegion(firestore, { name, updatedAt }, markers) {
   const { documents: chunkDocuments, chunks } = buildChunks(name, markers);
   for (const [path, fields] of chunkDocuments) await firestore.doc(path).set(fields);
-  await firestore.runTransaction(async (transaction) => {
+  const replacedPaths = await firestore.runTransaction(async (transaction) => {
     const readDocument = createDocumentReader({ firestore, transaction });
-    const documents = await publishChunks({ regionName: name, chunks, builtAt: updatedAt, readDocument });
-    writeDocuments({ firestore, transaction, documents });
+    const result = await publishChunks({ regionName: name, chunks, builtAt: updatedAt, readDocument });
+    writeDocuments({ firestore, transaction, documents: result.documents });
+    return result.replacedPaths;
   });
+  // A deleted document counts toward the 10 MiB limit of a commit.
+  for (const path of replacedPaths) await firestore.doc(path).delete();
 }
 
 /** Resolves to the number of regions rebuilt. */
