@@ -11,9 +11,17 @@ const RESEARCH_CLAUSE_PATTERN = new RegExp(
 );
 const RESEARCH_SENTENCE_PATTERN = new RegExp(RESEARCH_NOTE);
 
+/** Wikimedia's author field can hold wiki markup: a template, a link or a user page's name. */
+function cleanAuthor(credit) {
+  return (credit ?? '')
+    .replace(/\[https?:\S+ (.*?)\]/g, '$1')
+    .replace(/\{\{.*\}\}|\b(\w+:)?User:|\ufffd/g, '')
+    .trim();
+}
+
 function toPhoto({ url, credit, license }) {
   // The query holds only tracking parameters.
-  return { url: url.split('?')[0], credit: [credit, license].filter(Boolean).join(', ') };
+  return { url: url.split('?')[0], credit: [cleanAuthor(credit), license].filter(Boolean).join(', ') };
 }
 
 function toRecord(row, photoRow) {

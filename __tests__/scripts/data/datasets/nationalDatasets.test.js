@@ -90,6 +90,14 @@ describe('Lost & Hidden Atlas', () => {
     ]);
     expect(photos).toEqual([{ url: 'https://example.com/a.jpg', credit: 'A. Birch, CC0' }]);
   });
+
+  test.each(['en:User:Birch', '[https://example.com/birch Birch]', '{{subst:name|B}} Birch'])(
+    'removes the wiki markup from the credit %s',
+    async (credit) => {
+      const { photos } = await readSite({}, [{ id: 'mill', url: 'https://example.com/a.jpg', credit }]);
+      expect(photos[0].credit).toBe('Birch');
+    },
+  );
 });
 
 describe('GNIS', () => {
