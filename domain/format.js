@@ -2,7 +2,7 @@
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const COMPASS_POINTS = [

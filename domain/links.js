@@ -13,10 +13,6 @@ export function buildTripLink(sessionId) {
   return `${LINK_PREFIX}trip/${encodeURIComponent(sessionId)}`;
 }
 
-export function buildNativeLandLink(nativeLandId) {
-  return `${LINK_PREFIX}native-land/${encodeURIComponent(nativeLandId)}`;
-}
-
 /** A geo URI delimits its label with parentheses, which encodeURIComponent leaves as they are. */
 function encodeLabel(label) {
   return encodeURIComponent(label).replaceAll('(', '%28').replaceAll(')', '%29');

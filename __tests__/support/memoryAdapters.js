@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createStorageMonitor } from '../../src/services/storage/storageMonitor.js';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const values = new Map();
   return {
     values,

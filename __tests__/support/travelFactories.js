@@ -7,7 +7,7 @@ import { buildMarker } from './markerFactories.js';
 
 export const STARTED_AT = Date.UTC(2026, 9, 12, 15);
 export const ROAD_ORIGIN = { lat: 31, lng: -100 };
-export const SPEED_MPS = 25;
+const SPEED_MPS = 25;
 
 export function offsetPosition(northM, eastM = 0, origin = ROAD_ORIGIN) {
   const lat = origin.lat + northM / METERS_PER_DEGREE;

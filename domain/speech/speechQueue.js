@@ -2,9 +2,9 @@
 // `passedAt`. The current reading adds `utterances` (null while its text loads), `utteranceIndex` and `isPaused`.
 import { hasNarrativeText } from '../marker.js';
 
-export const MAX_WAIT_MS = 90_000;
+const MAX_WAIT_MS = 90_000;
 // The most hands-free readings for markers passed within MAX_WAIT_MS of each other.
-export const MAX_BURST_READING_COUNT = 3;
+const MAX_BURST_READING_COUNT = 3;
 
 export const INITIAL_SPEECH_STATE = { current: null, queue: [], recentPassTimes: [] };
 

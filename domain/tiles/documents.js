@@ -4,7 +4,6 @@ import { AppError } from '../errors.js';
 import { getTileLayer } from './tileKeys.js';
 
 export const FORMAT_VERSION = 1;
-export const DERIVED_COLLECTIONS = ['tiles', 'inactiveTiles', 'regionChunks', 'manifests'];
 export const MANIFEST_NAMES = ['active', 'inactive', 'regions'];
 /** Holds the version of each manifest, so that one small read shows whether anything changed. */
 export const VERSIONS_PATH = 'manifests/versions';

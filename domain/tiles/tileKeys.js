@@ -10,7 +10,7 @@ const MAX_SPATIAL_DEPTH = 24;
 const EAST_BIT = 1;
 const NORTH_BIT = 2;
 
-export function getMarkerLayer(marker) {
+function getMarkerLayer(marker) {
   return marker.status === 'active' ? 'active' : 'inactive';
 }
 

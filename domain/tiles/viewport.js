@@ -8,7 +8,7 @@ import { countMarkers } from './manifestCodec.js';
 
 export const MAX_PIN_COUNT = 200;
 /** The most tiles that one viewport reads to show real pins. */
-export const MAX_PIN_TILE_COUNT = 40;
+const MAX_PIN_TILE_COUNT = 40;
 // A tile wider than this fraction of the viewport is too coarse to draw as one point.
 const COARSE_TILE_FRACTION = 1 / 4;
 const MAX_COARSE_TILE_COUNT = 24;

@@ -3,7 +3,7 @@ import { formatCount } from '../format.js';
 import { CATEGORY_LABELS } from '../labels.js';
 import { buildMarkerLink, buildTripLink } from '../links.js';
 
-export const ALERT_WINDOW_MS = 30_000;
+const ALERT_WINDOW_MS = 30_000;
 const NAMED_MARKER_COUNT = 2;
 
 /** `scheduledAlert` is `{ id, sessionId, markers, dueAt }` while the system holds a delayed alert. */

@@ -2,7 +2,7 @@
 import { countBytes } from '../../../domain/regionChunks/chunkCodec.js';
 import { createFileBackend, createPersistentCache } from './persistentCache.js';
 
-export const MAX_VIEWED_MARKER_COUNT = 500;
+const MAX_VIEWED_MARKER_COUNT = 500;
 export const MAX_PREFETCHED_MARKER_COUNT = 1000;
 // 500 values of this size take half of Android's 6 MB of key-value storage. A larger marker goes to a file.
 const MAX_STORAGE_VALUE_BYTES = 6000;
