@@ -7,6 +7,22 @@ import { BUNDLE_TIMEOUT_MS, routeBundlesToCache } from './bundleCache.js';
 const FAILURE_DIRECTORY = 'build/screenshot-failures';
 const VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
+const ROUTE_NAMES_BY_TAB = {
+  Trips: ['RoutePlans', 'TripDetail'],
+  Profile: [
+    'About',
+    'DataSources',
+    'Legal',
+    'ManageData',
+    'Moderation',
+    'MyReports',
+    'MySubmissions',
+    'OfflineData',
+    'RegionProgress',
+    'Saved',
+    'Settings',
+  ],
+};
 
 async function createPage(browser, { position, permission, standIns = {} }) {
   const page = await browser.newPage({
@@ -30,6 +46,15 @@ async function createPage(browser, { position, permission, standIns = {} }) {
     },
   });
   return page;
+}
+
+/** Opens a route from the tab that links to it, so that the tab bar shows that tab as selected. */
+async function openInitialRoute(app, routeName, params) {
+  const tabName = Object.keys(ROUTE_NAMES_BY_TAB).find((name) =>
+    ROUTE_NAMES_BY_TAB[name].includes(routeName),
+  );
+  if (tabName) await app.tap('tab', tabName);
+  await app.navigate(routeName, params);
 }
 
 /**
@@ -58,7 +83,7 @@ export async function runPreviewSession({ browser, backend, portOffset }, option
     if (serverFault) await app.setServerFault(...[serverFault].flat());
     await page.evaluate(() => window.wayside.launchApp());
     await page.waitForFunction(() => window.wayside.isReady());
-    if (route) await app.navigate(...[route].flat());
+    if (route) await openInitialRoute(app, ...[route].flat());
     return await runSession(app);
   } catch (error) {
     const failurePath = `${FAILURE_DIRECTORY}/${options.name}.png`;
