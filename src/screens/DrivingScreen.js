@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactText } from '../components/common/AppText.js';
 import { CircularBadge } from '../components/common/CircularBadge.js';
 import { Icon } from '../components/common/Icon.js';
 import { DrivingControls } from '../components/travel/DrivingControls.js';
@@ -74,14 +75,14 @@ export function DrivingScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       {session && (
-        <>
+        <CompactText>
           <DrivingArea session={session} />
           <DrivingPanel
             session={session}
             isEnding={tripEnd.isPending}
             onEndTrip={() => tripEnd.mutate(session)}
           />
-        </>
+        </CompactText>
       )}
     </View>
   );

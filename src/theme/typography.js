@@ -21,6 +21,9 @@ export const FONTS = {
   mono: 'GeistMono_400Regular',
 };
 
+/** The largest font scale that fits fixed bars and side-by-side layouts. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.extraBold, fontSize: 34, lineHeight: 39, letterSpacing: -0.68 },
   displaySmall: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 32, letterSpacing: -0.56 },

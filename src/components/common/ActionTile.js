@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -18,7 +19,13 @@ export function ActionTile({ icon, label, accessibilityLabel = label, isPrimary,
       style={[styles.tile, isPrimary && styles.primary]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
       {isLocked && <Icon name="lock-closed" size={10} color={color} style={styles.lock} />}

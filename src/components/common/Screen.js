@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { CompactText } from './AppText.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 /** With `title` it has a header. `isFullBleed` lets a picture or map run under the status bar. */
@@ -40,7 +41,11 @@ export function ScreenBody({ contentStyle, ...scrollViewProps }) {
 
 export function ScreenFooter({ style, ...viewProps }) {
   const styles = useStyles(createStyles);
-  return <View style={[styles.footer, style]} {...viewProps} />;
+  return (
+    <CompactText>
+      <View style={[styles.footer, style]} {...viewProps} />
+    </CompactText>
+  );
 }
 
 const createStyles = (colors) =>

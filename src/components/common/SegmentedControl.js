@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices.js';
 import { RADII, SPACING, TOUCH_TARGET } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
@@ -32,6 +33,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
                 variant="caption"
                 color={isSelected ? 'background' : 'textPrimary'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 adjustsFontSizeToFit
               >
                 {option.label}

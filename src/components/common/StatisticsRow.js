@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from './AppText.js';
 
 /** @param statistics `[{ value, label }]` */
@@ -20,7 +21,13 @@ export function StatisticsRow({ statistics, style }) {
           <AppText variant="displaySmall" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            adjustsFontSizeToFit
+          >
             {label}
           </AppText>
         </View>

@@ -53,5 +53,5 @@ const createStyles = (colors) =>
     icon: { marginTop: SPACING.md },
     text: { flex: 1, gap: 2, padding: SPACING.md },
     textAboveAction: { paddingBottom: 0 },
-    action: { alignSelf: 'flex-start', marginTop: -SPACING.xs },
+    action: { alignSelf: 'flex-start', marginTop: -SPACING.xs, paddingVertical: SPACING.sm },
   });

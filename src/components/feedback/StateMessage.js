@@ -1,5 +1,5 @@
 // An empty, locked, denied or error state: what is the case, why, and what to do next.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/layout.js';
 import { AppText } from '../common/AppText.js';
@@ -7,6 +7,9 @@ import { Button } from '../common/Button.js';
 import { CircularBadge } from '../common/CircularBadge.js';
 import { Headline } from '../common/Headline.js';
 import { Icon } from '../common/Icon.js';
+
+// In a shorter window, the large badge pushes the action out of view.
+const LARGE_BADGE_MIN_WINDOW_HEIGHT = 700;
 
 /** Place it in a ScreenBody or a list. Actions are Button props. `isCompact` suits a part of a screen. */
 export function StateMessage({
@@ -19,10 +22,12 @@ export function StateMessage({
   secondaryAction,
   isCompact,
 }) {
+  const { height } = useWindowDimensions();
+  const isBadgeLarge = !isCompact && height >= LARGE_BADGE_MIN_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <CircularBadge size={isCompact ? 104 : 148} style={!isCompact && styles.badge}>
-        <Icon name={icon} size={isCompact ? 30 : 42} color="accentText" />
+      <CircularBadge size={isBadgeLarge ? 148 : 104} style={isBadgeLarge && styles.badge}>
+        <Icon name={icon} size={isBadgeLarge ? 42 : 30} color="accentText" />
       </CircularBadge>
       {isCompact ? (
         <AppText variant="heading" role="heading" align="center">

@@ -1,10 +1,11 @@
 // One marker in a list: thumbnail, title, badges and, given an `origin`, distance and bearing.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CATEGORY_LABELS } from '../../../domain/labels.js';
 import { SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from '../common/AppText.js';
 import { Badge } from '../common/Badge.js';
 import { Touchable } from '../common/Touchable.js';
@@ -24,11 +25,13 @@ export const MarkerRow = memo(function MarkerRow({
   onPress,
 }) {
   const styles = useStyles(createStyles);
+  // Large text needs the thumbnail's width to keep the words of a title whole.
+  const hasThumbnail = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
       {leading}
       <Touchable onPress={() => onPress(marker)} style={styles.content}>
-        <CategoryImage marker={marker} size={leading ? 52 : 60} />
+        {hasThumbnail && <CategoryImage marker={marker} size={leading ? 52 : 60} />}
         <View style={styles.text}>
           <AppText testID="marker-title" variant="title" numberOfLines={3}>
             {marker.title}
