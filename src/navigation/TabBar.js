@@ -1,18 +1,28 @@
 // The bottom tabs, under the notices and the player that follow the user from tab to tab.
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../components/common/AppText.js';
+import { AppText, CompactText } from '../components/common/AppText.js';
 import { Icon } from '../components/common/Icon.js';
 import { Touchable } from '../components/common/Touchable.js';
 import { StorageFaultBanner } from '../components/feedback/StorageFaultBanner.js';
+import { ToastInset } from '../components/feedback/Toast.js';
 import { PlayerBar } from '../components/speech/PlayerBar.js';
 import { TravelBanner } from '../components/travel/TravelBanner.js';
+import { useOpenMarker } from '../hooks/useOpenMarker.js';
 import { RADII, SPACING } from '../theme/layout.js';
 import { useStyles } from '../theme/ThemeProvider.js';
+import { navigationRef } from './navigationRef.js';
 import { TABS } from './tabs.js';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
+  const openMarker = useOpenMarker();
+
+  function showMarker(marker) {
+    const { name, params } = navigationRef.getCurrentRoute();
+    const isAlreadyOpen = name === 'MarkerDetail' && params.markerId === marker.id;
+    if (!isAlreadyOpen) openMarker(marker);
+  }
 
   function selectTab(route) {
     // A stack that is already focused answers this event by returning to its first screen.
@@ -22,9 +32,13 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.container, { paddingBottom: insets.bottom }]}>
-      <StorageFaultBanner style={styles.banner} />
-      <TravelBanner />
-      <PlayerBar />
+      <ToastInset>
+        <CompactText>
+          <StorageFaultBanner style={styles.banner} />
+          <TravelBanner />
+          <PlayerBar onMarkerPress={showMarker} />
+        </CompactText>
+      </ToastInset>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;

@@ -1,6 +1,7 @@
 // A brief message at the foot of the app, with an optional action such as Undo.
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,16 +17,33 @@ const ACTION_DURATION_MS = 8000;
 const BOTTOM_OFFSET = 84;
 
 const ToastContext = createContext(null);
+const ToastInsetContext = createContext(null);
 
 /** Returns `showToast({ message, action?: { label, onPress } })`. */
 export function useShowToast() {
   return useContext(ToastContext);
 }
 
+/** Raises toasts by the height of `children` while their screen is focused, so that no toast covers them. */
+export function ToastInset({ children }) {
+  const setInsetHeight = useContext(ToastInsetContext);
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setInsetHeight((totalHeight) => totalHeight + height);
+    return () => setInsetHeight((totalHeight) => totalHeight - height);
+  }, [height, isFocused, setInsetHeight]);
+
+  return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>{children}</View>;
+}
+
 export function ToastHost({ children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
+  const [insetHeight, setInsetHeight] = useState(0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -41,11 +59,11 @@ export function ToastHost({ children }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastInsetContext value={setInsetHeight}>{children}</ToastInsetContext>
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(180)}
-          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET + insetHeight }]}
         >
           <AppText color="background" style={styles.message}>
             {toast.message}

@@ -10,6 +10,7 @@ import { SPACING } from '../../theme/layout.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { ScreenFooter } from '../common/Screen.js';
+import { ToastInset } from '../feedback/Toast.js';
 
 function formatOffset(origin, marker, units) {
   return `${formatDistance(getDistanceM(origin, marker), units)} ${getCompassPoint(getBearingDegrees(origin, marker)).name}`;
@@ -20,23 +21,25 @@ export function MarkerFooter({ marker }) {
   const position = usePosition();
   const units = useSetting('units');
   return (
-    <ScreenFooter style={styles.footer}>
-      <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
-          {position ? formatOffset(position, marker, units) : marker.locality}
-        </AppText>
-        <AppText variant="captionSmall" color="textMuted">
-          {formatCoordinates(marker)}
-        </AppText>
-      </View>
-      <Button
-        label="Open in maps"
-        icon="navigate-outline"
-        variant="inverse"
-        onPress={() => openInMaps(marker)}
-        style={styles.button}
-      />
-    </ScreenFooter>
+    <ToastInset>
+      <ScreenFooter style={styles.footer}>
+        <View style={styles.text}>
+          <AppText variant="title" numberOfLines={2}>
+            {position ? formatOffset(position, marker, units) : marker.locality}
+          </AppText>
+          <AppText variant="captionSmall" color="textMuted">
+            {formatCoordinates(marker)}
+          </AppText>
+        </View>
+        <Button
+          label="Open in maps"
+          icon="navigate-outline"
+          variant="inverse"
+          onPress={() => openInMaps(marker)}
+          style={styles.button}
+        />
+      </ScreenFooter>
+    </ToastInset>
   );
 }
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getUserMessage } from '../../../domain/errors.js';
 import { getReadingProgress } from '../../../domain/speech/speechQueue.js';
-import { useOpenMarker } from '../../hooks/useOpenMarker.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSpeechState } from '../../hooks/useSpeech.js';
 import { SPACING, TOUCH_TARGET } from '../../theme/layout.js';
@@ -17,10 +16,9 @@ import { useShowToast } from '../feedback/Toast.js';
 import { CategoryImage } from '../marker/CategoryImage.js';
 import { PauseButton } from './PauseButton.js';
 
-export function PlayerBar() {
+export function PlayerBar({ onMarkerPress }) {
   const styles = useStyles(createStyles);
   const { speech } = useServices();
-  const openMarker = useOpenMarker();
   const showToast = useShowToast();
   const reading = useSpeechState((state) => state.current);
   const hasQueuedReadings = useSpeechState((state) => state.queue.length > 0);
@@ -37,7 +35,7 @@ export function PlayerBar() {
       <View style={styles.row}>
         <Touchable
           label={`Open ${reading.marker.title}`}
-          onPress={() => openMarker(reading.marker)}
+          onPress={() => onMarkerPress(reading.marker)}
           style={styles.marker}
         >
           <CategoryImage marker={reading.marker} size={40} />
