@@ -7,12 +7,15 @@ import { isTerritoryMarker, toMarkerSummary } from '../../domain/marker.js';
 export function useOpenMarker() {
   const navigation = useNavigation();
   return useCallback(
-    (marker) =>
+    (marker) => {
+      // The first press of a double tap has already pushed the screen.
+      if (!navigation.isFocused()) return;
       navigation.dispatch(
         isTerritoryMarker(marker)
           ? StackActions.push('NativeLand', { nativeLandId: marker.nativeLandId })
           : StackActions.push('MarkerDetail', { markerId: marker.id, summary: toMarkerSummary(marker) }),
-      ),
+      );
+    },
     [navigation],
   );
 }

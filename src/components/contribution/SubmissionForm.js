@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { getUserMessage } from '../../../domain/errors.js';
 import { useBackPress } from '../../hooks/useBackPress.js';
@@ -22,6 +23,7 @@ import { LocationStep } from './LocationStep.js';
 import { ADD_PHOTOS_MUTATION_KEY, PhotosStep } from './PhotosStep.js';
 import { UploadStatusSheet } from './UploadStatusSheet.js';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const STEPS = [
   { Fields: DetailsFields, headline: 'What did you', emphasis: 'find?', actionLabel: 'Continue to location' },
   { Fields: LocationStep, headline: 'Where does it', emphasis: 'stand?', actionLabel: 'Continue to photos' },
@@ -36,6 +38,8 @@ export function SubmissionForm({ initialDraft, onStartNew }) {
   const isDraftStored = useDrafts()?.some(({ id }) => id === initialDraft.id);
   const isAddingPhotos = useIsMutating({ mutationKey: ADD_PHOTOS_MUTATION_KEY }) > 0;
   const { Fields, headline, emphasis, actionLabel } = STEPS[stepIndex];
+  // Each step's button is in the same position, so a double tap would also complete the next step.
+  const [settledStepIndex] = useDebounce(stepIndex, DOUBLE_TAP_INTERVAL_MS);
   const stepLabel = `${stepIndex + 1} of ${STEPS.length}`;
   useBackPress(stepIndex > 0 && !submission.isSuccess, openPreviousStep);
 
@@ -50,7 +54,7 @@ export function SubmissionForm({ initialDraft, onStartNew }) {
       isModal
       onBack={closeForm}
       headerTrailing={
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
           {stepLabel}
         </AppText>
       }
@@ -71,7 +75,7 @@ export function SubmissionForm({ initialDraft, onStartNew }) {
               <Button
                 label={actionLabel}
                 isLoading={submission.isPending}
-                isDisabled={isAddingPhotos || submission.isSuccess}
+                isDisabled={stepIndex !== settledStepIndex || isAddingPhotos || submission.isSuccess}
                 onPress={completeStep}
               />
             </ButtonRow>

@@ -1,5 +1,6 @@
 // The running trip at the top of Trips.
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTime } from '../../../domain/format.js';
@@ -14,7 +15,7 @@ import { TripStatistics } from './TripStatistics.js';
 
 export function ActiveTripCard() {
   const navigation = useNavigation();
-  const endTrip = useEndTrip();
+  const tripEnd = useMutation({ mutationFn: useEndTrip() });
   const session = useActiveSession();
   if (!session) return null;
   return (
@@ -36,7 +37,13 @@ export function ActiveTripCard() {
           onPress={() => navigation.navigate('TripDetail', { sessionId: session.id })}
           style={styles.action}
         />
-        <Button label="End trip" variant="outline" onPress={endTrip} style={styles.action} />
+        <Button
+          label="End trip"
+          variant="outline"
+          isLoading={tripEnd.isPending}
+          onPress={tripEnd.mutate}
+          style={styles.action}
+        />
       </View>
     </Card>
   );
