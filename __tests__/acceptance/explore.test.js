@@ -127,6 +127,26 @@ describe('Map', () => {
     expect(await findListedTitles()).toEqual(['Mission La Purísima']);
   });
 
+  test('a double tap on a result opens the marker once', async () => {
+    await renderApp({ position: AUSTIN });
+    await searchFor('purisima');
+    const result = await screen.findByText('Mission La Purísima');
+    fireEvent.press(result);
+    fireEvent.press(result);
+    await pressButton('Back');
+
+    expect(await screen.findByText('1 result')).toBeOnTheScreen();
+  });
+
+  test('"See on map" closes the search that led to the marker', async () => {
+    await renderApp({ position: AUSTIN });
+    await searchFor('purisima');
+    fireEvent.press(await screen.findByText('Mission La Purísima'));
+    await pressButton('See on map');
+
+    expect(await screen.findByLabelText('Map of markers')).toBeOnTheScreen();
+  });
+
   test('a pin opens its marker', async () => {
     const fort = findSampleMarker('Fort Davis');
     await renderApp({ position: fort });

@@ -1,8 +1,9 @@
 // The map of markers, with search, filters and the Travel Mode switch.
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactText } from '../components/common/AppText.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { Screen } from '../components/common/Screen.js';
 import { Sheet } from '../components/common/Sheet.js';
@@ -20,20 +21,21 @@ import { useMapPins } from '../hooks/useMapPins.js';
 import { useMapSearch } from '../hooks/useMapSearch.js';
 import { usePosition } from '../hooks/usePosition.js';
 import { useStartSubmission } from '../hooks/useStartSubmission.js';
-import { SPACING } from '../theme/layout.js';
+import { SPACING, TOUCH_TARGET } from '../theme/layout.js';
 import { useStyles } from '../theme/ThemeProvider.js';
 
 // The heights of the search field with the chips, and of the Travel Mode card.
 const CONTROL_HEIGHTS = { top: 108, bottom: 92 };
 
 export function MapScreen({ route }) {
+  const requestedCenter = route.params?.center;
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const userPosition = usePosition();
   const startSubmission = useStartSubmission();
   const { mapRef, initialBounds, bounds, setBounds, locateUser, handleDrag } = useMapCamera({
     userPosition,
-    requestedCenter: route.params?.center,
+    requestedCenter,
   });
   const { pins, viewportQuery, list, closeList, handlePinPress, handleClusterPress, listMarkersInView } =
     useMapPins({ mapRef, bounds });
@@ -41,6 +43,12 @@ export function MapScreen({ route }) {
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const isSearchOpen = search.text !== '';
   useBackPress(isSearchOpen, () => search.setText(''));
+
+  // Search results would cover the position that another screen asked to show.
+  const closeSearch = useEffectEvent(() => search.setText(''));
+  useEffect(() => {
+    if (requestedCenter) closeSearch();
+  }, [requestedCenter]);
 
   return (
     <Screen isFullBleed>
@@ -108,7 +116,9 @@ export function MapScreen({ route }) {
                   onPress={locateUser}
                 />
               </View>
-              <TravelModeCard />
+              <CompactText>
+                <TravelModeCard />
+              </CompactText>
             </View>
           </>
         )}
@@ -127,11 +137,20 @@ const createStyles = (colors) =>
     opaqueOverlay: { backgroundColor: colors.background, pointerEvents: 'auto' },
     searchField: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
     footer: {
-      marginTop: 'auto',
+      flex: 1,
       gap: SPACING.md,
       paddingHorizontal: SPACING.lg,
       paddingBottom: SPACING.md,
       pointerEvents: 'box-none',
     },
-    buttons: { alignSelf: 'flex-end', gap: SPACING.sm },
+    // On a short map they wrap into more columns, which keeps the Travel Mode card in view.
+    buttons: {
+      flex: 1,
+      minHeight: TOUCH_TARGET.standard,
+      flexWrap: 'wrap',
+      alignContent: 'flex-end',
+      justifyContent: 'flex-end',
+      gap: SPACING.sm,
+      pointerEvents: 'box-none',
+    },
   });

@@ -168,7 +168,13 @@ export const scenarios = [
     position: null,
     standIns: { location: { isServiceEnabled: false } },
   }),
-  buildTripScenario({ screen: 'map', state: 'trip-paused', routeName: 'Map', afterDrive: showPauseNotice }),
+  buildTripScenario({
+    screen: 'map',
+    state: 'trip-paused',
+    routeName: 'Map',
+    afterDrive: showPauseNotice,
+    hasNarrowVariant: true,
+  }),
 
   { screen: 'background-disclosure', state: 'prompt', route: 'BackgroundDisclosure', hasNarrowVariant: true },
   {
