@@ -4,6 +4,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { mockControls as picker } from 'expo-document-picker';
 
 import { SAMPLE_ROUTE_PATH } from '../../dev/sample-data/index.js';
+import { setServerFault } from '../support/device.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
 import { createAccount } from '../support/testBackend.js';
 
@@ -54,4 +55,24 @@ test('a Pro member downloads the regions of a plan in one tap', async () => {
   await screen.findByText('Ready for no signal');
 
   expect(Object.keys(regions.store.getState().downloadedRegions)).toEqual(['Texas']);
+});
+
+test('the plan of the running trip leads back to the driving view', async () => {
+  await renderApp({ position: { lat: 30.2747, lng: -97.7404 } });
+  await importGpx();
+  await screen.findByText('Download for this drive');
+  await pressText('Start this drive');
+  await userEvent.press(await screen.findByLabelText('Close the driving view'));
+  await pressText('Back to the drive');
+
+  expect(await screen.findByText('End trip')).toBeOnTheScreen();
+});
+
+test('a drive can start while the search for its markers gets no answer', async () => {
+  await renderApp({ position: { lat: 47.6, lng: -122.3 } });
+  setServerFault('hanging');
+  await importGpx();
+  await pressText('Start this drive');
+
+  expect(await screen.findByText('End trip')).toBeOnTheScreen();
 });

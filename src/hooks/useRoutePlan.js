@@ -11,7 +11,7 @@ function useProgress() {
   return [progress, (value) => setProgress(Math.floor(value * 50) / 50)];
 }
 
-/** `summary` is undefined when the plan does not exist. The query's data is `{ plan, ...searchRoute result }`. */
+/** `summary` is undefined when the plan does not exist. The query's data is the result of `searchRoute`. */
 export function useRoutePlan(planId) {
   const { history, routePlans } = useServices();
   const ownerId = useHistory((state) => state.ownerId);
@@ -22,7 +22,7 @@ export function useRoutePlan(planId) {
     async queryFn({ signal }) {
       onProgress(0);
       const plan = await history.readRoutePlan(planId);
-      return { plan, ...(await routePlans.findPlanMarkers(plan, { signal, onProgress })) };
+      return routePlans.findPlanMarkers(plan, { signal, onProgress });
     },
     enabled: Boolean(summary),
     placeholderData: (previousData) => previousData,

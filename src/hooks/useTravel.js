@@ -19,6 +19,10 @@ export function useIsTraveling() {
   return useTravelState(({ session }) => session !== null);
 }
 
+export function useIsDrivingPlan(planId) {
+  return useTravelState(({ session }) => session?.tracking.routePlanId === planId);
+}
+
 export function useTravelNotice() {
   return useTravelState(selectTravelNotice);
 }

@@ -1,5 +1,6 @@
 // One route plan: its markers in driving order, on a map and as a list.
 import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
 import { getUserMessage } from '../../domain/errors.js';
@@ -24,6 +25,7 @@ import { useRoutePlan } from '../hooks/useRoutePlan.js';
 import { useServices } from '../hooks/useServices.js';
 import { useSetting } from '../hooks/useSettings.js';
 import { useStartTrip } from '../hooks/useStartTrip.js';
+import { useIsDrivingPlan } from '../hooks/useTravel.js';
 import { SPACING } from '../theme/layout.js';
 import { NotFoundScreen } from './NotFoundScreen.js';
 
@@ -49,12 +51,18 @@ export function RoutePlanDetailScreen({ navigation, route }) {
   const visitedIds = useVisitedIds();
   const mapHeight = useRouteMapHeight();
   const openMarker = useOpenMarker();
-  const startTrip = useStartTrip();
+  const tripStart = useMutation({ mutationFn: useStartTrip() });
+  const isDrivingPlan = useIsDrivingPlan(planId);
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
   const showError = (error) => showToast({ message: getUserMessage(error) });
   const { data } = searchQuery;
   const result = searchQuery.isPlaceholderData ? undefined : data;
+
+  function openDrivingView() {
+    // The second press of a double tap on "Start this drive" arrives after the view has opened.
+    if (navigation.isFocused()) navigation.navigate('Driving');
+  }
 
   async function deletePlan() {
     const question = {
@@ -70,7 +78,7 @@ export function RoutePlanDetailScreen({ navigation, route }) {
   const renderRouteMarker = ({ item: { marker, alongM, offsetM }, index }) => (
     <MarkerRow
       marker={marker}
-      caption={`At ${formatDistance(alongM, units)} · ${formatDistance(offsetM, units)} off`}
+      caption={`At ${alongM === 0 ? 'start' : formatDistance(alongM, units)} · ${formatDistance(offsetM, units)} off`}
       isVisited={visitedIds.has(marker.id)}
       leading={<SequenceNumber index={index} count={data.routeMarkers.length} />}
       hasDivider={false}
@@ -107,12 +115,17 @@ export function RoutePlanDetailScreen({ navigation, route }) {
         contentContainerStyle={styles.content}
       />
       <ScreenFooter>
-        <Button
-          label="Start this drive"
-          icon="car-outline"
-          isDisabled={!data}
-          onPress={() => startTrip({ routePlan: data.plan })}
-        />
+        {isDrivingPlan ? (
+          <Button label="Back to the drive" icon="navigate" onPress={openDrivingView} />
+        ) : (
+          <Button
+            label="Start this drive"
+            icon="car-outline"
+            isLoading={tripStart.isPending}
+
+            onPress={() => tripStart.mutate({ routePlan: summary })}
+          />
+        )}
       </ScreenFooter>
     </Screen>
   );
