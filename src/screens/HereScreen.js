@@ -1,5 +1,7 @@
 // The nearest city, the native land the user is on and the closest markers.
+import { useScrollToTop } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppRefreshControl } from '../components/common/AppRefreshControl.js';
@@ -31,6 +33,8 @@ function Surroundings({ position, isApproximate }) {
   const hasVisits = useVisitedIds().size > 0;
   const cityQuery = useNearestCity(position);
   const markersQuery = useNearestMarkers(position, CLOSEST_MARKER_COUNT);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   const refresh = useMutation({
     async mutationFn() {
       await Promise.allSettled([services.position.refreshPosition(), services.markers.refreshManifest()]);
@@ -40,6 +44,7 @@ function Surroundings({ position, isApproximate }) {
 
   return (
     <ScreenBody
+      ref={scrollViewRef}
       testID="here-content"
       refreshControl={<AppRefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />}
     >

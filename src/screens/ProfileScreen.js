@@ -1,4 +1,6 @@
 // The Profile tab: the account, the user's totals, and the way to everything that belongs to them.
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FEATURES } from '../../domain/access.js';
@@ -24,9 +26,11 @@ export function ProfileScreen({ navigation }) {
   const savedMarkerCount = useSavedMarkers().length;
   const canSave = useCanUse(FEATURES.savedMarkers);
   const canExport = useCanUse(FEATURES.exportData);
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   return (
     <Screen>
-      <ScreenBody>
+      <ScreenBody ref={scrollViewRef}>
         <ProfileHeader user={user} />
         <UnverifiedProBanner style={styles.notice} />
         <ProfilePrompt user={user} style={styles.notice} />

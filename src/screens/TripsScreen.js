@@ -1,7 +1,8 @@
 // The running trip, the ways to begin one, and every past trip.
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatInteger } from '../../domain/format.js';
@@ -44,6 +45,8 @@ export function TripsScreen({ navigation }) {
   const isTraveling = useIsTraveling();
   const tripStart = useMutation({ mutationFn: useStartTrip() });
   const pastSessions = useMemo(() => sessions.filter(({ endedAt }) => endedAt !== null), [sessions]);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const startAction = {
     label: 'Start a trip',
     icon: 'navigate',
@@ -94,6 +97,7 @@ export function TripsScreen({ navigation }) {
   return (
     <Screen>
       <FlashList
+        ref={listRef}
         data={pastSessions}
         keyExtractor={({ id }) => id}
         renderItem={renderTrip}
