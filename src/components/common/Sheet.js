@@ -8,7 +8,7 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackPress } from '../../hooks/useBackPress.js';
@@ -25,6 +25,16 @@ function Backdrop(props) {
       opacity={0.6}
       accessibilityLabel="Close"
     />
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. The native View and ScrollView ignore `aria-modal`. */
+function ModalContainer({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -63,6 +73,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
       topInset={insets.top + SPACING.xxl}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -89,6 +100,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    container: { pointerEvents: 'box-none' },
     background: { borderRadius: RADII.sheet, backgroundColor: colors.surface },
     handle: { width: 36, backgroundColor: colors.border },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },

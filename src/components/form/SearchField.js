@@ -14,7 +14,7 @@ export function SearchField({ label, value, isLoading, onChangeText, style, ...i
   return (
     <View style={[styles.container, style]}>
       {isLoading ? (
-        <ActivityIndicator size="small" color={colors.textMuted} aria-label="Searching" />
+        <ActivityIndicator size="small" color={colors.textMuted} accessible accessibilityLabel="Searching" />
       ) : (
         <Icon name="search-outline" color="textMuted" />
       )}

@@ -14,7 +14,14 @@ export function ViewportStatus({ viewportQuery: { data, error, isFetching, refet
   const { colors } = useTheme();
   const [isSlow] = useDebounce(isFetching, SPINNER_DELAY_MS);
   if (isFetching && isSlow)
-    return <ActivityIndicator aria-label="Loading markers" color={colors.accentText} style={styles.status} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading markers"
+        color={colors.accentText}
+        style={styles.status}
+      />
+    );
   if (error) {
     return (
       <Banner

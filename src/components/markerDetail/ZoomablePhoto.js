@@ -24,7 +24,12 @@ export function ZoomablePhoto({ uri, label }) {
   return (
     <Zoomable isDoubleTapEnabled style={styles.photo}>
       {status === 'loading' && (
-        <ActivityIndicator aria-label="Loading" color={colors.accentText} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading"
+          color={colors.accentText}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <Image
         source={{ uri }}
