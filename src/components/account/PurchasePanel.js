@@ -21,7 +21,7 @@ function PlanForm({ plans, purchase }) {
       <Button
         label={`Subscribe for ${plan.priceText} a ${plan.period}`}
         isLoading={purchase.isBusy && !purchase.isRestore}
-        isDisabled={purchase.isBusy}
+        isDisabled={purchase.isBusy || purchase.outcome === 'unverified'}
         onPress={() => purchase.purchasePlan(plan.id)}
       />
       <AppText variant="bodySmall" color="textMuted" align="center">
