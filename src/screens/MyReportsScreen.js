@@ -22,7 +22,7 @@ function ReportList() {
           caption="No reports yet"
           title="Nothing to"
           emphasis="report."
-          message="If a marker is missing, has moved or has the wrong text, open it and choose Report a problem."
+          message="If a marker is missing, has moved or has the wrong text, open it and tap Report."
           action={{ label: 'Open the map', onPress: () => openTab('Map') }}
         />
       }

@@ -77,7 +77,7 @@ export function TripDetailScreen({ navigation, route }) {
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    history.deleteSession(session.id).then(() => showToast({ message: 'Trip deleted' }), showError);
+    history.deleteSession(session.id).then(() => showToast({ message: 'Trip deleted.' }), showError);
   }
 
   if (!session && isPending) return <TripSkeleton />;

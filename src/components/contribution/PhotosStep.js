@@ -81,7 +81,7 @@ export function PhotosStep({ form, draftId }) {
         )}
         {error && <PhotoError error={error} />}
         <AppText variant="bodySmall" color="textMuted">
-          {`One close enough to read and one of the setting work best. ${PHOTO_RULES_TEXT} Location and camera details are removed.`}
+          {`Take one close enough to read, and one of the surroundings. ${PHOTO_RULES_TEXT} Location and camera details are removed.`}
         </AppText>
       </View>
       <FormTextField

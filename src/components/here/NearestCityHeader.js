@@ -14,6 +14,11 @@ import { Skeleton, SkeletonBlock } from '../feedback/Skeleton.js';
 // Beyond this, "You are near" would mislead, so the caption gives the distance.
 const NEAR_DISTANCE_M = 15_000;
 
+function formatCaption(city, units) {
+  if (!city) return 'Your position';
+  return city.distanceM > NEAR_DISTANCE_M ? `${formatDistance(city.distanceM, units)} from` : 'You are near';
+}
+
 function CityName({ city, error, isOnline }) {
   if (city) return <Headline text={city.region ? `${city.name},` : city.name} emphasis={city.region} />;
   if (!isOnline || isUnavailableError(error))
@@ -34,9 +39,7 @@ export function NearestCityHeader({ position, cityQuery }) {
     <View style={styles.header}>
       <View style={styles.captions}>
         <AppText variant="caption" color="accentText">
-          {city?.distanceM > NEAR_DISTANCE_M
-            ? `${formatDistance(city.distanceM, units)} from`
-            : 'You are near'}
+          {formatCaption(city, units)}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {formatHemisphereCoordinates(position)}

@@ -14,7 +14,7 @@ export function useRegionActions() {
   async function onDownload({ name, status }) {
     haptics.playSelection();
     // The row moves to the top of the list, which may be out of view.
-    if (status === 'available') showToast({ message: `Downloading ${name}` });
+    if (status === 'available') showToast({ message: `Downloading ${name}…` });
     await regions.downloadRegion(name);
   }
 
