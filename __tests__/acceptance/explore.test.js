@@ -147,6 +147,16 @@ describe('Map', () => {
     expect(await screen.findByLabelText('Map of markers')).toBeOnTheScreen();
   });
 
+  test('an empty view offers to show the closest markers', async () => {
+    const { position } = await renderApp({ position: { lat: 39.4, lng: -116.6 } });
+    await position.refreshPosition();
+    navigateTo('Map');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Show the closest' }));
+
+    expect(await screen.findAllByTestId('map-marker')).not.toHaveLength(0);
+  });
+
   test('a pin opens its marker', async () => {
     const fort = findSampleMarker('Fort Davis');
     await renderApp({ position: fort });

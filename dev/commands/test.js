@@ -21,22 +21,20 @@ async function isBrowserTestSelected() {
   return stdout.includes('__tests__/browser/');
 }
 
-async function startSampleBackend(portOffset) {
-  await startEmulators({ portOffset });
-  await loadSampleData(connectBackend(portOffset));
-}
-
-async function startBrowserTestServers(portOffset) {
-  if (!(await isBrowserTestSelected())) return;
-  findChromium();
-  await Promise.all([startSampleBackend(portOffset), startPreview({ portOffset })]);
-}
-
 runCommand(async () => {
   const portOffset = getPortOffset(COMMAND_PORT_OFFSET);
   const previewPortOffset = getPortOffset(BROWSER_TEST_PORT_OFFSET);
+  const needsPreview = await isBrowserTestSelected();
+  if (needsPreview) findChromium();
+
   console.log('Starting the emulators.');
-  await Promise.all([startSampleBackend(portOffset), startBrowserTestServers(previewPortOffset)]);
+  const backendPortOffsets = needsPreview ? [portOffset, previewPortOffset] : [portOffset];
+  await Promise.all([
+    ...backendPortOffsets.map((offset) => startEmulators({ portOffset: offset })),
+    needsPreview && startPreview({ portOffset: previewPortOffset }),
+  ]);
+  // In sequence, because the Admin SDK reads the Auth emulator's address from the environment at first use.
+  for (const offset of backendPortOffsets) await loadSampleData(connectBackend(offset));
 
   const jest = execa('jest', jestArguments, {
     env: { PORT_OFFSET: String(portOffset), PREVIEW_PORT_OFFSET: String(previewPortOffset) },

@@ -23,6 +23,7 @@ import { useServices } from './useServices.js';
 // Pins closer than this overlap even at the closest zoom.
 const SAME_POSITION_DISTANCE_M = 15;
 const MAX_LISTED_MARKER_COUNT = 50;
+const CLOSEST_MARKER_COUNT = 3;
 const EMPTY_VIEWPORT = { markers: [], clusters: [] };
 
 function buildClusterPin({ id, lat, lng, count, bounds }) {
@@ -100,6 +101,22 @@ export function useMapPins({ mapRef, bounds }) {
     }
   }
 
+  async function showClosestMarkers() {
+    const origin = getBoundsCenter(bounds);
+    try {
+      const closest = await services.markers.getNearestMarkers({
+        origin,
+        count: CLOSEST_MARKER_COUNT,
+        filter,
+      });
+      if (closest.markers.length > 0)
+        mapRef.current.showBounds(getFramingBounds([origin, ...closest.markers]));
+      else showToast({ message: 'Your filters leave no marker to visit.' });
+    } catch (error) {
+      showToast({ message: getUserMessage(error) });
+    }
+  }
+
   return {
     pins,
     viewportQuery,
@@ -108,5 +125,6 @@ export function useMapPins({ mapRef, bounds }) {
     handlePinPress,
     handleClusterPress,
     listMarkersInView,
+    showClosestMarkers,
   };
 }

@@ -37,8 +37,16 @@ export function MapScreen({ route }) {
     userPosition,
     requestedCenter,
   });
-  const { pins, viewportQuery, list, closeList, handlePinPress, handleClusterPress, listMarkersInView } =
-    useMapPins({ mapRef, bounds });
+  const {
+    pins,
+    viewportQuery,
+    list,
+    closeList,
+    handlePinPress,
+    handleClusterPress,
+    listMarkersInView,
+    showClosestMarkers,
+  } = useMapPins({ mapRef, bounds });
   const search = useMapSearch({ userPosition, bounds });
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const isSearchOpen = search.text !== '';
@@ -87,7 +95,7 @@ export function MapScreen({ route }) {
           <SearchResults search={search} />
         ) : (
           <>
-            <ViewportStatus viewportQuery={viewportQuery} />
+            <ViewportStatus viewportQuery={viewportQuery} onShowClosest={showClosestMarkers} />
             <View style={styles.footer}>
               <View style={styles.buttons}>
                 <IconButton

@@ -1,6 +1,7 @@
 // Report a problem with `marker`. With `failedReport`, it edits a report that the server refused.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -24,7 +25,9 @@ import { SPACING } from '../theme/layout.js';
 const REASON_OPTIONS = Object.entries(REPORT_REASON_LABELS).map(([value, labels]) => ({ value, ...labels }));
 
 function ReportForm({ marker, failedReport }) {
-  const { uploads, haptics } = useServices();
+  const { uploads, haptics, createId } = useServices();
+  // One id per form, so that a double tap sends one report.
+  const [reportId] = useState(() => failedReport?.id ?? createId());
   const defaultValues = { reason: failedReport?.reason ?? '', comment: failedReport?.comment ?? '' };
   const { control, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(reportFormSchema) });
   const { field: reasonField, fieldState: reasonState } = useController({ control, name: 'reason' });
@@ -32,7 +35,7 @@ function ReportForm({ marker, failedReport }) {
   const report = useMutation({
     mutationFn: (fields) =>
       uploads.enqueueReport({
-        id: failedReport?.id,
+        id: reportId,
         fields: { ...fields, markerId: marker.id, markerTitle: marker.title },
       }),
     onSuccess: () => haptics.playSuccess(),

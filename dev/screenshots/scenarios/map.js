@@ -1,4 +1,6 @@
 // The Map and its search.
+const RURAL_POSITION = { lat: 30.45, lng: -98.55 };
+
 const buildScenario = (state, options) => ({ screen: 'map', state, route: 'Map', ...options });
 const searchFor = (text) => (app) => app.fill('Search markers by title', text);
 
@@ -9,6 +11,8 @@ export const scenarios = [
     settings: { includeInactive: true, categories: ['historical_marker'] },
   }),
   buildScenario('continent', { permission: 'denied' }),
+  buildScenario('empty', { position: RURAL_POSITION }),
+  buildScenario('closest', { position: RURAL_POSITION, run: (app) => app.tap('button', 'Show the closest') }),
   buildScenario('loading', { serverFault: 'hanging' }),
   buildScenario('error', { isOffline: true }),
   buildScenario('offline', {

@@ -1,4 +1,4 @@
-// Says when the map's pins are loading, incomplete or missing, so that an empty map never reads as "no markers".
+// Says why the map has no pins, or not all of them: they are loading, they failed, or none are in view.
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
@@ -10,7 +10,7 @@ import { Banner } from '../feedback/Banner.js';
 // Most pans are answered from the cache, too quickly to need a spinner.
 const SPINNER_DELAY_MS = 300;
 
-export function ViewportStatus({ viewportQuery: { data, error, isFetching, refetch } }) {
+export function ViewportStatus({ viewportQuery: { data, error, isFetching, refetch }, onShowClosest }) {
   const { colors } = useTheme();
   const [isSlow] = useDebounce(isFetching, SPINNER_DELAY_MS);
   if (isFetching && isSlow)
@@ -33,11 +33,21 @@ export function ViewportStatus({ viewportQuery: { data, error, isFetching, refet
       />
     );
   }
-  if (!data?.isOffline) return null;
+  if (data?.isOffline) {
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        message="No connection. Showing markers stored on this phone."
+        style={styles.status}
+      />
+    );
+  }
+  if (!data || data.markers.length + data.clusters.length > 0) return null;
   return (
     <Banner
-      icon="cloud-offline-outline"
-      message="No connection. Showing markers stored on this phone."
+      icon="flag-outline"
+      message="No markers in view."
+      action={{ label: 'Show the closest', onPress: onShowClosest }}
       style={styles.status}
     />
   );

@@ -48,7 +48,7 @@ export function createTravelService(dependencies) {
     await processFixes(isTracking ? fixes : []);
   }
 
-  /** Continues the trip if one runs. The caller asks for the permissions; `routePlan` is a saved RoutePlan. */
+  /** Continues the trip if one runs. The caller asks for the permissions; `routePlan.id` names a saved plan. */
   async function startTrip({ routePlan } = {}) {
     const { id } = await runExclusive(() => getActiveSession() ?? lifecycle.openSession());
     if (routePlan) await sessions.dispatchEvent(id, { type: 'routePlanSelected', routePlanId: routePlan.id });
