@@ -72,10 +72,3 @@ export function searchIndexes(indexes, { query, origin, filter = DEFAULT_FILTER 
 export function searchMarkers(index, request) {
   return searchIndexes([index], request);
 }
-
-/** Combines the results of one request over separate sets of markers. */
-export function mergeSearchResults(results, origin) {
-  const ranking = createRanking(MAX_SEARCH_RESULT_COUNT);
-  for (const marker of results.flat()) ranking.addMarker(marker, getDistanceM(origin, marker));
-  return ranking.getMarkers();
-}

@@ -23,10 +23,6 @@ export function getSegmentProjection(position, from, to) {
   return { distanceM: getDistanceM(position, interpolatePosition(from, to, fraction)), fraction };
 }
 
-export function getSegmentDistanceM(position, from, to) {
-  return getSegmentProjection(position, from, to).distanceM;
-}
-
 /** The first of `positions`, then one position for every `spacingM` along the line through them. */
 export function resamplePositions(positions, spacingM) {
   const samples = [positions[0]];

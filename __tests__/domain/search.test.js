@@ -4,7 +4,13 @@ import sortBy from 'lodash/sortBy.js';
 
 import { getDistanceM } from '../../domain/geo.js';
 import { matchesFilter } from '../../domain/marker.js';
-import { createSearchIndex, mergeSearchResults, searchIndexes, searchMarkers } from '../../domain/search.js';
+import { createRanking } from '../../domain/ranking.js';
+import {
+  createSearchIndex,
+  MAX_SEARCH_RESULT_COUNT,
+  searchIndexes,
+  searchMarkers,
+} from '../../domain/search.js';
 import { buildMarkersArbitrary, filterArbitrary, positionArbitrary } from '../support/markerArbitraries.js';
 import { buildMarkerSummary } from '../support/markerFactories.js';
 
@@ -13,6 +19,12 @@ const ORIGIN = { lat: 30, lng: -97 };
 function isFound(query, title) {
   const index = createSearchIndex([buildMarkerSummary({ title })]);
   return searchMarkers(index, { query, origin: ORIGIN }).length === 1;
+}
+
+function mergeSearchResults(results, origin) {
+  const ranking = createRanking(MAX_SEARCH_RESULT_COUNT);
+  for (const marker of results.flat()) ranking.addMarker(marker, getDistanceM(origin, marker));
+  return ranking.getMarkers();
 }
 
 describe('matching', () => {
@@ -94,7 +106,7 @@ describe('ranking', () => {
     );
   });
 
-  it('merges the results of separate indexes into the result of all of them', () => {
+  it('returns for several indexes the merged results of each', () => {
     fc.assert(
       fc.property(markersArbitrary, requestArbitrary, (markers, request) => {
         const indexes = chunk(markers, 120).map(createSearchIndex);

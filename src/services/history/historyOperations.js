@@ -45,10 +45,6 @@ export async function saveSession(repository, session) {
   }
 }
 
-export async function updateSession(repository, session) {
-  if (getValue(repository, 'sessions', session.id)) await saveSession(repository, session);
-}
-
 function rebuildSession(repository, { markerCount, newMarkerCount, ...fields }) {
   const passedMarkers = repository.collections.visits
     .getValues()

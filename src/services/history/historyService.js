@@ -73,9 +73,6 @@ export function createHistoryService(dependencies) {
     hasVisited: (markerId) => getVisitedAt(markerId) !== null,
     addVisits,
     saveSession,
-    /** Updates a session of an account that signed out before the app was last terminated. */
-    updateOwnerSession: (ownerId, session) =>
-      owners.runWithRepository((repository) => operations.updateSession(repository, session), ownerId),
     readSession: (id) => runOperation(operations.readSession, id),
     deleteSession: (id) => runSyncedOperation(operations.deleteValue, 'sessions', id),
     saveMarker: (marker, savedAt) => runSyncedOperation(operations.saveMarker, marker, savedAt),

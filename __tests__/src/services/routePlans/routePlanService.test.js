@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { wrapDegrees } from '../../../../domain/geo.js';
 import { CORRIDOR_OPTIONS_M, MAX_GPX_BYTES } from '../../../../domain/routePlans/limits.js';
 import { decodeSegment } from '../../../../domain/routeSegments.js';
-import { getSegmentDistanceM } from '../../../../domain/segment.js';
+import { getSegmentProjection } from '../../../../domain/segment.js';
 import { createDocumentPicker } from '../../../../src/adapters/documentPicker.js';
 import { createRoutePlanService } from '../../../../src/services/routePlans/routePlanService.js';
 import { createSettingsService } from '../../../../src/services/settings/settingsService.js';
@@ -37,7 +37,10 @@ function isInCorridor(marker, { routeSegments, corridorM }) {
     .some((positions) =>
       positions
         .slice(1)
-        .some((position, index) => getSegmentDistanceM(marker, positions[index], position) <= corridorM),
+        .some(
+          (position, index) =>
+            getSegmentProjection(marker, positions[index], position).distanceM <= corridorM,
+        ),
     );
 }
 
