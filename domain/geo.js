@@ -42,9 +42,13 @@ export function getBoundsCenter(bounds) {
   };
 }
 
-export function isInBounds({ lat, lng }, { north, south, east, west }) {
-  if (lat < south || lat > north) return false;
+export function containsLng({ west, east }, lng) {
   return west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
+}
+
+export function isInBounds({ lat, lng }, bounds) {
+  if (lat < bounds.south || lat > bounds.north) return false;
+  return containsLng(bounds, lng);
 }
 
 /** The smallest bounds that contain every position within `radiusM` of `center`. */

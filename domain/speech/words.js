@@ -14,7 +14,7 @@ import {
 
 const WORD_PATTERN = /^(["'“‘([]*)(.*?)(\.?)([,;:!?"'”’)\].]{0,6})$/;
 const INITIALS_PATTERN = /^[A-Z](\.[A-Z])*$/;
-const SENTENCE_END_PATTERN = /[.!?…]["'”’)\]]*$/;
+export const SENTENCE_END_PATTERN = /[.!?…]["'”’)\]]*$/;
 
 /** Splits `(St.),` into leading `(`, stem `St`, a full stop and trailing `),`. */
 export function parseWord(text) {

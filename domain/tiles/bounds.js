@@ -1,15 +1,12 @@
 // Comparisons between bounds, either of which may cross the antimeridian.
 import {
+  containsLng,
   getDistanceM,
   getLngSpanDegrees,
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   wrapDegrees,
 } from '../geo.js';
-
-function containsLng({ west, east }, lng) {
-  return west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
-}
 
 export function listCorners({ north, south, east, west }) {
   return [

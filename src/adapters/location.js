@@ -2,6 +2,8 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
+import { toPermissionStatus } from './permissionStatus.js';
+
 export const LOCATION_TASK_NAME = 'travel-location';
 
 const CURRENT_FIX_TIMEOUT_MS = 10_000;
@@ -33,10 +35,6 @@ export function toFix({ coords, timestamp }) {
     // iOS reports fractions of a millisecond.
     timestampMs: Math.round(timestamp),
   };
-}
-
-function toPermissionStatus({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }
 
 function toPermission(response) {

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { LINK_PREFIX, NOT_FOUND_LINK } from '../../domain/links.js';
+import { toPermissionStatus } from './permissionStatus.js';
 
 const CHANNELS = {
   travel: { name: 'Markers you pass', importance: Notifications.AndroidImportance.HIGH },
@@ -15,10 +16,6 @@ const FOREGROUND_BEHAVIOR = {
   shouldPlaySound: true,
   shouldSetBadge: false,
 };
-
-function toPermissionStatus({ status, canAskAgain }) {
-  return status === 'denied' && !canAskAgain ? 'blocked' : status;
-}
 
 function getResponseUrl(response) {
   const url = response.notification.request.content.data?.url;

@@ -2,10 +2,10 @@
 import dropRightWhile from 'lodash/dropRightWhile.js';
 import truncate from 'lodash/truncate.js';
 
+import { SENTENCE_END_PATTERN } from '../../../domain/speech/words.js';
 import { buildUtterances } from '../../../domain/speechText.js';
 
 const PARAGRAPH_SEPARATOR = '\n\n';
-const SENTENCE_END_PATTERN = /[.!?…]["'”’)\]]*$/;
 const listFormat = new Intl.ListFormat('en-GB');
 
 export function hasSentenceEnd(text) {
