@@ -1,5 +1,6 @@
 // The member's drafts and submissions. The one named by `submissionId`, from a push, comes first.
 import { FEATURES } from '../../domain/access.js';
+import { removeDuplicateIds } from '../../domain/collections.js';
 import { FeatureGuard } from '../components/account/FeatureGuard.js';
 import { IconButton } from '../components/common/IconButton.js';
 import { Screen } from '../components/common/Screen.js';
@@ -19,9 +20,7 @@ function SubmissionList({ submissionId }) {
   const { query, records } = useOwnRecords('submission');
   const draftRecords = (useDrafts() ?? []).map((draft) => ({ ...draft, state: 'draft' })).reverse();
   const linkedRecord = useOwnSubmission(submissionId).data;
-  const listedRecords = [linkedRecord, ...draftRecords, ...records]
-    .filter(Boolean)
-    .filter((record, index, allRecords) => allRecords.findIndex(({ id }) => id === record.id) === index);
+  const listedRecords = removeDuplicateIds([linkedRecord, ...draftRecords, ...records].filter(Boolean));
   return (
     <Screen
       title="My submissions"

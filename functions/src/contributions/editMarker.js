@@ -2,7 +2,7 @@
 import pick from 'lodash/pick.js';
 
 import { AppError } from '../../../domain/errors.js';
-import { toMarker } from '../collection/markerDocument.js';
+import { getMarkerReference, toMarker } from '../collection/markerDocument.js';
 import { writeMarker } from '../collection/writeMarker.js';
 import { logModeratorAction } from './documents.js';
 import { findLocality } from './findLocality.js';
@@ -23,7 +23,7 @@ async function applyEdit(marker, { changes, removedPhotoUrls }) {
 export function editMarker(dependencies, { moderatorId, markerId, changes, removedPhotoUrls }) {
   const { firestore } = dependencies;
   return firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(`markers/${markerId}`));
+    const snapshot = await transaction.get(getMarkerReference(firestore, markerId));
     if (!snapshot.exists) throw new AppError('not-found', `Marker ${markerId} does not exist`);
     const marker = toMarker(snapshot);
     await writeMarker({

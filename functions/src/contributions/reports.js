@@ -1,5 +1,6 @@
 // Problem reports: a member opens one, and a moderator resolves or dismisses them.
 import { AppError } from '../../../domain/errors.js';
+import { getMarkerReference } from '../collection/markerDocument.js';
 import { consumeQuota } from './contributors.js';
 import { buildDocument, logModeratorAction } from './documents.js';
 import { isRepeatedRequest } from './idempotency.js';
@@ -7,7 +8,7 @@ import { isRepeatedRequest } from './idempotency.js';
 export function createReport({ firestore }, { userId, id, markerId, reason, comment }) {
   const reference = firestore.doc(`reports/${id}`);
   return firestore.runTransaction(async (transaction) => {
-    const [report, marker] = await transaction.getAll(reference, firestore.doc(`markers/${markerId}`));
+    const [report, marker] = await transaction.getAll(reference, getMarkerReference(firestore, markerId));
     if (isRepeatedRequest(report, userId)) return;
     if (!marker.exists) {
       throw new AppError('not-found', `Marker ${markerId} does not exist`, {

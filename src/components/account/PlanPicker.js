@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { Touchable } from '../common/Touchable.js';
@@ -23,7 +24,7 @@ function PlanOption({ plan, isSelected, onPress }) {
       style={[styles.column, styles.option, isSelected && styles.selectedOption]}
     >
       <View style={styles.heading}>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {name}
         </AppText>
         <Icon

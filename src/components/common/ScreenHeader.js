@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
@@ -22,7 +23,7 @@ export function ScreenHeader({ title, isModal, trailing, onBack }) {
         role="heading"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}

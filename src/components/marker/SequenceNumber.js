@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
+import { COMPACT_FONT_SCALE } from '../../theme/typography.js';
 import { AppText } from '../common/AppText.js';
 
 export function SequenceNumber({ index, count }) {
@@ -11,7 +12,7 @@ export function SequenceNumber({ index, count }) {
     <View style={styles.column}>
       <View style={[styles.line, index > 0 && styles.visibleLine]} />
       <View style={styles.circle}>
-        <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.number}>
+        <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.number}>
           {index + 1}
         </AppText>
       </View>

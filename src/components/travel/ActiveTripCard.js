@@ -10,6 +10,7 @@ import { useActiveSession } from '../../hooks/useTravel.js';
 import { SPACING } from '../../theme/layout.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { Card } from '../common/Card.js';
 import { TripStatistics } from './TripStatistics.js';
 
@@ -30,27 +31,16 @@ export function ActiveTripCard() {
         </AppText>
       </View>
       <TripStatistics session={session} />
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="View trip"
           variant="inverse"
           onPress={() => navigation.navigate('TripDetail', { sessionId: session.id })}
-          style={styles.action}
         />
-        <Button
-          label="End trip"
-          variant="outline"
-          isLoading={tripEnd.isPending}
-          onPress={tripEnd.mutate}
-          style={styles.action}
-        />
-      </View>
+        <Button label="End trip" variant="outline" isLoading={tripEnd.isPending} onPress={tripEnd.mutate} />
+      </ButtonRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { gap: SPACING.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ heading: { gap: SPACING.xs } });
