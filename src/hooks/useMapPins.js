@@ -1,4 +1,5 @@
 // The Map's pins, what a press on each does, and the list that stands in for them.
+import sortBy from 'lodash/sortBy.js';
 import { useCallback, useMemo, useState } from 'react';
 
 import { getUserMessage } from '../../domain/errors.js';
@@ -83,10 +84,8 @@ export function useMapPins({ mapRef, bounds }) {
           ? markers
           : (await services.markers.getNearestMarkers({ origin, count: MAX_LISTED_MARKER_COUNT, filter }))
               .markers;
-      const listedMarkers = candidates
-        .filter(isInView)
-        .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second))
-        .slice(0, MAX_LISTED_MARKER_COUNT);
+      const sortedMarkers = sortBy(candidates.filter(isInView), (marker) => getDistanceM(origin, marker));
+      const listedMarkers = sortedMarkers.slice(0, MAX_LISTED_MARKER_COUNT);
       const pinnedCount = clusters
         .filter(isInView)
         .reduce((sum, { count }) => sum + count, markers.filter(isInView).length);

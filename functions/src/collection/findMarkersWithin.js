@@ -1,4 +1,6 @@
 // Finds the markers around a position by reading the few tiles that can hold them.
+import sortBy from 'lodash/sortBy.js';
+
 import { getBoundsAround, getDistanceM } from '../../../domain/geo.js';
 import { selectIntersecting } from '../../../domain/tiles/bounds.js';
 import { readManifests } from '../../../domain/tiles/manifestDocuments.js';
@@ -10,9 +12,7 @@ export function findMarkersWithin({ firestore, origin, radiusM }) {
   return readConsistently(firestore, async (readDocument) => {
     const { tileEntries } = await readManifests(readDocument);
     const tiles = await readTiles(selectIntersecting(tileEntries, bounds), readDocument);
-    return tiles
-      .flat()
-      .filter((marker) => getDistanceM(origin, marker) <= radiusM)
-      .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
+    const markers = tiles.flat().filter((marker) => getDistanceM(origin, marker) <= radiusM);
+    return sortBy(markers, (marker) => getDistanceM(origin, marker));
   });
 }

@@ -1,5 +1,6 @@
 // The submission's position, and the markers that are already close to it.
 import { useQuery } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy.js';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
@@ -26,8 +27,7 @@ function useMarkersNear(origin) {
     queryKey: ['markersNearSubmission', useCollectionRevision(), origin],
     async queryFn() {
       const result = await markers.getMarkersWithin({ origin, radiusM: NEARBY_RADIUS_M });
-      const compareDistances = (first, second) => getDistanceM(origin, first) - getDistanceM(origin, second);
-      return { ...result, markers: [...result.markers].sort(compareDistances) };
+      return { ...result, markers: sortBy(result.markers, (marker) => getDistanceM(origin, marker)) };
     },
     enabled: origin !== null,
   });

@@ -1,5 +1,6 @@
 // Finishes what a trip could not do without signal: it checks the stretches that were driven with no tiles
 // and names the cities at both ends. This also runs for a trip that has already ended.
+import minBy from 'lodash/minBy.js';
 import { z } from 'zod';
 
 import { getDistanceM, getEnclosingBounds } from '../../../domain/geo.js';
@@ -90,11 +91,9 @@ export function createDeferredLookups(dependencies) {
         radiusM: LOCALITY_RADIUS_M,
         isCacheOnly: true,
       });
-      const [closest] = nearby.markers
-        .filter(({ locality }) => locality)
-        .map((marker) => ({ name: marker.locality, distanceM: getDistanceM(fix, marker) }))
-        .sort((first, second) => first.distanceM - second.distanceM);
-      if (closest) events.push({ type: 'localityFound', field, name: closest.name, isConfirmed: false });
+      const candidates = nearby.markers.filter(({ locality }) => locality);
+      const closest = minBy(candidates, (marker) => getDistanceM(fix, marker));
+      if (closest) events.push({ type: 'localityFound', field, name: closest.locality, isConfirmed: false });
     }
     return events.reduce(reduceSession, session);
   }
