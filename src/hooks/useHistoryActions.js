@@ -1,15 +1,13 @@
 // The user's changes to saved markers and manual visits, each with its confirmation, Undo and error message.
 import { useMemo } from 'react';
 
-import { getUserMessage } from '../../domain/errors.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError, useShowToast } from '../components/feedback/Toast.js';
 import { useServices } from './useServices.js';
 
-function createHistoryActions({ history, haptics }, showToast) {
+function createHistoryActions({ history, haptics }, { showToast, showError }) {
   const getOwnerId = () => history.store.getState().ownerId;
   const findEntry = (listName, markerId) =>
     history.store.getState()[listName].find(({ marker }) => marker.id === markerId);
-  const showError = (error) => showToast({ message: getUserMessage(error) });
 
   async function applyChange({ change, undo, message, playHaptic }) {
     try {
@@ -66,5 +64,9 @@ function createHistoryActions({ history, haptics }, showToast) {
 export function useHistoryActions() {
   const services = useServices();
   const showToast = useShowToast();
-  return useMemo(() => createHistoryActions(services, showToast), [services, showToast]);
+  const showError = useShowError();
+  return useMemo(
+    () => createHistoryActions(services, { showToast, showError }),
+    [services, showToast, showError],
+  );
 }

@@ -1,8 +1,7 @@
 // The history operations that take long enough to need a pending state.
 import { useMutation } from '@tanstack/react-query';
 
-import { getUserMessage } from '../../domain/errors.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError, useShowToast } from '../components/feedback/Toast.js';
 import { useServices } from './useServices.js';
 
 /** A failure shows in the store's `syncStatus`. */
@@ -13,18 +12,19 @@ export function useHistorySync() {
 
 export function useHistoryExport() {
   const { history } = useServices();
-  const showToast = useShowToast();
+  const showError = useShowError();
   return useMutation({
     mutationFn: (formatName) => history.exportHistory(formatName),
-    onError: (error) => showToast({ message: getUserMessage(error) }),
+    onError: showError,
   });
 }
 
 export function useHistoryClear(clearData, successMessage) {
   const showToast = useShowToast();
+  const showError = useShowError();
   return useMutation({
     mutationFn: () => clearData(),
     onSuccess: () => showToast({ message: successMessage }),
-    onError: (error) => showToast({ message: getUserMessage(error) }),
+    onError: showError,
   });
 }

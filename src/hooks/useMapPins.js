@@ -2,7 +2,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { useCallback, useMemo, useState } from 'react';
 
-import { getUserMessage } from '../../domain/errors.js';
 import { formatCount } from '../../domain/format.js';
 import {
   getBoundsCenter,
@@ -12,7 +11,7 @@ import {
   getFramingBounds,
   isInBounds,
 } from '../../domain/geo.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError, useShowToast } from '../components/feedback/Toast.js';
 import { buildMarkerPin } from '../components/map/AppMap.js';
 import { getClusterPinName } from '../theme/pins.js';
 import { useVisitedIds } from './useHistory.js';
@@ -39,6 +38,7 @@ export function useMapPins({ mapRef, bounds }) {
   const services = useServices();
   const openMarker = useOpenMarker();
   const showToast = useShowToast();
+  const showError = useShowError();
   const visitedIds = useVisitedIds();
   const filter = useMarkerFilter();
   const viewportQuery = useViewportPins(bounds);
@@ -96,7 +96,7 @@ export function useMapPins({ mapRef, bounds }) {
         isVisible: true,
       });
     } catch (error) {
-      showToast({ message: getUserMessage(error) });
+      showError(error);
     }
   }
 
@@ -112,7 +112,7 @@ export function useMapPins({ mapRef, bounds }) {
         mapRef.current.showBounds(getFramingBounds([origin, ...closest.markers]));
       else showToast({ message: 'Your filters leave no marker to visit.' });
     } catch (error) {
-      showToast({ message: getUserMessage(error) });
+      showError(error);
     }
   }
 

@@ -2,8 +2,7 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
-import { getUserMessage } from '../../domain/errors.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError } from '../components/feedback/Toast.js';
 import { useServices } from './useServices.js';
 import { useUser } from './useUser.js';
 
@@ -90,7 +89,7 @@ export function useModerationQueue(collection) {
 /** A mutation that shows its failure in a toast, and reloads the queue after a conflict. */
 export function useModerationAction(mutationFn, onSuccess) {
   const { haptics } = useServices();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const refreshModeration = useRefreshModeration();
   return useMutation({
     mutationFn,
@@ -101,7 +100,7 @@ export function useModerationAction(mutationFn, onSuccess) {
       return onSuccess(input);
     },
     onError(error) {
-      showToast({ message: getUserMessage(error) });
+      showError(error);
       if (CONFLICT_ERROR_CODES.includes(error.code)) refreshModeration();
     },
   });

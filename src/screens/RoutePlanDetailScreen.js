@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 
-import { getUserMessage } from '../../domain/errors.js';
 import { formatDistance } from '../../domain/format.js';
 import { Button } from '../components/common/Button.js';
 import { FloatingHeader } from '../components/common/FloatingHeader.js';
@@ -13,7 +12,7 @@ import { Banner } from '../components/feedback/Banner.js';
 import { useConfirmation } from '../components/feedback/ConfirmDialog.js';
 import { ErrorState } from '../components/feedback/ErrorState.js';
 import { ListSkeleton, SkeletonBlock } from '../components/feedback/Skeleton.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError } from '../components/feedback/Toast.js';
 import { useRouteMapHeight } from '../components/map/RouteMap.js';
 import { MarkerRow } from '../components/marker/MarkerRow.js';
 import { SequenceNumber } from '../components/marker/SequenceNumber.js';
@@ -54,8 +53,7 @@ export function RoutePlanDetailScreen({ navigation, route }) {
   const tripStart = useMutation({ mutationFn: useStartTrip() });
   const isDrivingPlan = useIsDrivingPlan(planId);
   const requestConfirmation = useConfirmation();
-  const showToast = useShowToast();
-  const showError = (error) => showToast({ message: getUserMessage(error) });
+  const showError = useShowError();
   const { data } = searchQuery;
   const result = searchQuery.isPlaceholderData ? undefined : data;
 

@@ -1,7 +1,6 @@
 // One trip: its route on a map, its figures and its markers, with Share and Delete.
 import { StyleSheet } from 'react-native';
 
-import { getUserMessage } from '../../domain/errors.js';
 import { buildSessionShareMessage, formatSessionTitle } from '../../domain/travel/sessionText.js';
 import { FloatingHeader } from '../components/common/FloatingHeader.js';
 import { IconButton } from '../components/common/IconButton.js';
@@ -10,7 +9,7 @@ import { useConfirmation } from '../components/feedback/ConfirmDialog.js';
 import { ErrorState } from '../components/feedback/ErrorState.js';
 import { ListSkeleton, SkeletonBlock } from '../components/feedback/Skeleton.js';
 import { StateMessage } from '../components/feedback/StateMessage.js';
-import { useShowToast } from '../components/feedback/Toast.js';
+import { useShowError, useShowToast } from '../components/feedback/Toast.js';
 import { useRouteMapHeight } from '../components/map/RouteMap.js';
 import { PassedMarkerList } from '../components/travel/PassedMarkerList.js';
 import { TripMap } from '../components/travel/TripMap.js';
@@ -62,7 +61,7 @@ export function TripDetailScreen({ navigation, route }) {
   const units = useSetting('units');
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
-  const showError = (failure) => showToast({ message: getUserMessage(failure) });
+  const showError = useShowError();
 
   function shareTrip() {
     const content = { title: formatSessionTitle(session), message: buildSessionShareMessage(session, units) };

@@ -1,10 +1,11 @@
 // A brief message at the foot of the app, with an optional action such as Undo.
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getUserMessage } from '../../../domain/errors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { RADII, SPACING } from '../../theme/layout.js';
 import { useStyles } from '../../theme/ThemeProvider.js';
@@ -22,6 +23,12 @@ const ToastInsetContext = createContext(null);
 /** Returns `showToast({ message, action?: { label, onPress } })`. */
 export function useShowToast() {
   return useContext(ToastContext);
+}
+
+/** Returns `showError(error)`, which shows the error's user message in a toast. */
+export function useShowError() {
+  const showToast = useShowToast();
+  return useCallback((error) => showToast({ message: getUserMessage(error) }), [showToast]);
 }
 
 /** Raises toasts by the height of `children` while their screen is focused, so that no toast covers them. */

@@ -1,15 +1,14 @@
 // What a region's buttons do, with their confirmation and feedback.
-import { getUserMessage } from '../../../domain/errors.js';
 import { formatMegabytes } from '../../../domain/format.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useConfirmation } from '../feedback/ConfirmDialog.js';
-import { useShowToast } from '../feedback/Toast.js';
+import { useShowError, useShowToast } from '../feedback/Toast.js';
 
 export function useRegionActions() {
   const { regions, haptics } = useServices();
   const requestConfirmation = useConfirmation();
   const showToast = useShowToast();
-  const showError = (error) => showToast({ message: getUserMessage(error) });
+  const showError = useShowError();
 
   async function onDownload({ name, status }) {
     haptics.playSelection();

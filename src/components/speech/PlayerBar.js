@@ -2,7 +2,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getUserMessage } from '../../../domain/errors.js';
 import { getReadingProgress } from '../../../domain/speech/speechQueue.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSpeechState } from '../../hooks/useSpeech.js';
@@ -12,21 +11,21 @@ import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Touchable } from '../common/Touchable.js';
-import { useShowToast } from '../feedback/Toast.js';
+import { useShowError } from '../feedback/Toast.js';
 import { CategoryImage } from '../marker/CategoryImage.js';
 import { PauseButton } from './PauseButton.js';
 
 export function PlayerBar({ onMarkerPress }) {
   const styles = useStyles(createStyles);
   const { speech } = useServices();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const reading = useSpeechState((state) => state.current);
   const hasQueuedReadings = useSpeechState((state) => state.queue.length > 0);
   const error = useSpeechState((state) => state.error);
 
   useEffect(() => {
-    if (error) showToast({ message: getUserMessage(error) });
-  }, [error, showToast]);
+    if (error) showError(error);
+  }, [error, showError]);
 
   if (!reading) return null;
   return (
