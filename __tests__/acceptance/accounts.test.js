@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { mockControls as sharing } from 'expo-sharing';
 import { mockControls as speech } from 'expo-speech';
@@ -8,6 +8,7 @@ import { mockControls as speech } from 'expo-speech';
 import { buildSampleData } from '../../dev/sample-data/index.js';
 import { setTestSubscription } from '../../dev/testAccounts.js';
 import { createBilling } from '../../src/adapters/billing.js';
+import { pressButton } from '../support/controls.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
 import { backend, createAccount } from '../support/testBackend.js';
 import { createTestServices } from '../support/testServices.js';
@@ -16,10 +17,6 @@ const SUBSCRIBE_LABEL = 'Subscribe for $29.99 a year';
 const marker = buildSampleData().markers.find(({ title }) => title === 'Texas State Capitol');
 
 const findButton = (name) => screen.findByRole('button', { name });
-
-async function pressButton(name) {
-  await userEvent.press(await findButton(name));
-}
 
 async function enterCredentials({ email, password }) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { subYears } from 'date-fns/subYears';
 import { mockControls as imagePicker } from 'expo-image-picker';
 import { mockControls as notifications } from 'expo-notifications';
@@ -8,6 +8,7 @@ import sharp from 'sharp';
 
 import { buildMarkerLink } from '../../domain/links.js';
 import { importCollection } from '../../scripts/import/importCollection.js';
+import { fillField, pressControl } from '../support/controls.js';
 import { buildJpegBytes, buildSubmissionFields, PNG_HEADER } from '../support/contributionFactories.js';
 import { setAirplaneMode, setForeground, setServerFault } from '../support/device.js';
 import { buildMarker } from '../support/markerFactories.js';
@@ -41,14 +42,6 @@ async function listQueueDocuments() {
 
 async function listOwnDocuments(collectionPath) {
   return (await backend.firestore.collection(collectionPath).where('userId', '==', member.uid).get()).docs;
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function addNearbyMarker(overrides) {

@@ -8,6 +8,7 @@ import { buildSampleData } from '../../dev/sample-data/index.js';
 import { getDistanceM } from '../../domain/geo.js';
 import { buildMarkerLink } from '../../domain/links.js';
 import { importCollection } from '../../scripts/import/importCollection.js';
+import { pressButton } from '../support/controls.js';
 import { setAirplaneMode, setServerFault } from '../support/device.js';
 import { buildMarker } from '../support/markerFactories.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
@@ -27,10 +28,6 @@ function getNearestTitles(isIncluded) {
 
 async function findListedTitles() {
   return (await screen.findAllByTestId('marker-title')).map((element) => element.props.children);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function searchFor(text) {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSampleData } from '../../dev/sample-data/index.js';
 import { getDistanceM } from '../../domain/geo.js';
+import { pressButton } from '../support/controls.js';
 import { setAirplaneMode, setServerFault } from '../support/device.js';
 import { recordSession } from '../support/historyFactories.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
@@ -9,10 +10,6 @@ import { backend, createAccount } from '../support/testBackend.js';
 
 const activeMarkers = buildSampleData().markers.filter(({ status }) => status === 'active');
 const marker = activeMarkers.find(({ title }) => title === 'Fort Davis');
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Saved', () => {
   test('Undo restores a removed marker', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildSampleData } from '../../dev/sample-data/index.js';
-import { writeMarker } from '../../functions/src/collection/writeMarker.js';
+import { writeAsModerator } from '../support/collectionDatabase.js';
+import { pressButton } from '../support/controls.js';
 import { setAirplaneMode, setServerFault } from '../support/device.js';
 import { buildMarker } from '../support/markerFactories.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
@@ -11,10 +12,6 @@ import { createTestServices } from '../support/testServices.js';
 // Far from the sample data.
 const YUKON = { region: 'Yukon', locality: 'Dawson City', lat: 64.06, lng: -139.43 };
 const FORT_DAVIS = buildSampleData().markers.find(({ title }) => title === 'Fort Davis');
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** With no position, Here reads no tile, so only the download can put markers on the device. */
 async function openTexasRow() {
@@ -31,8 +28,7 @@ async function downloadTexas() {
 }
 
 function storeMarker(marker) {
-  const { firestore } = backend;
-  return firestore.runTransaction((transaction) => writeMarker({ firestore, transaction, marker }));
+  return writeAsModerator(backend.firestore, marker);
 }
 
 test('check 9: with a region downloaded, title search works and the text opens in airplane mode', async () => {

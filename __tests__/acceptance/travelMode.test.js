@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { mockControls as location } from 'expo-location';
 import { mockControls as notifications } from 'expo-notifications';
 import { mockControls as speechEngine } from 'expo-speech';
 
 import { buildSampleData } from '../../dev/sample-data/index.js';
+import { pressControl } from '../support/controls.js';
 import { setForeground } from '../support/device.js';
 import { navigateTo, renderApp, terminateApp } from '../support/renderApp.js';
 import { createAccount } from '../support/testBackend.js';
@@ -25,10 +26,6 @@ beforeEach(() => {
 afterEach(() => {
   Date.now = getRealTime;
 });
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function drivePast(markers) {
   for (const { lat, lng } of markers) {

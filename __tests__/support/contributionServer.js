@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import { writeMarker } from '../../functions/src/collection/writeMarker.js';
 import { uploadPhoto } from '../../functions/src/contributions/photos.js';
 import { createReport } from '../../functions/src/contributions/reports.js';
 import { createSubmission } from '../../functions/src/contributions/submissions.js';
+import { writeAsModerator } from './collectionDatabase.js';
 import { buildSubmissionFields } from './contributionFactories.js';
 import { buildMarker } from './markerFactories.js';
 import { createTestFirestore } from './testFirestore.js';
@@ -33,10 +33,7 @@ export async function createContributionServer() {
       const { docs } = await firestore.collection(collectionPath).get();
       return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
     },
-    addMarker: (overrides) =>
-      firestore.runTransaction((transaction) =>
-        writeMarker({ firestore, transaction, marker: buildMarker(overrides) }),
-      ),
+    addMarker: (overrides) => writeAsModerator(firestore, buildMarker(overrides)),
     async addPhoto({ userId = MEMBER_ID, id = randomUUID(), content } = {}) {
       const base64 = (content ?? (await createImage().jpeg().toBuffer())).toString('base64');
       return (await uploadPhoto(dependencies, { userId, id, base64 })).url;
