@@ -30,7 +30,7 @@ async function findListedTitles() {
   return (await screen.findAllByTestId('marker-title')).map((element) => element.props.children);
 }
 
-async function searchFor(text) {
+async function enterSearchQuery(text) {
   navigateTo('Map');
   fireEvent.changeText(await screen.findByPlaceholderText('Search markers by title'), text);
 }
@@ -93,7 +93,7 @@ describe('Here', () => {
 describe('Map', () => {
   test('check 1: searching "fort" lists the titles that contain it, nearest first', async () => {
     await renderApp({ position: AUSTIN });
-    await searchFor('fort');
+    await enterSearchQuery('fort');
 
     const expectedTitles = getNearestTitles(({ title }) => /fort/i.test(title));
     // Other tests add markers far from the sample data, which sort last.
@@ -105,7 +105,7 @@ describe('Map', () => {
   test('a failed search offers Retry and does not read as "no results"', async () => {
     await renderApp();
     setServerFault('failing');
-    await searchFor('zzyzx');
+    await enterSearchQuery('zzyzx');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.queryByText('No titles match')).toBeNull();
@@ -115,18 +115,18 @@ describe('Map', () => {
     await renderApp();
     setServerFault('hanging', '"query":"fort"');
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
-    await searchFor('fort');
+    await enterSearchQuery('fort');
     await waitFor(() =>
       expect(fetchSpy).toHaveBeenCalledWith(expect.stringContaining('searchMarkers'), expect.anything()),
     );
-    await searchFor('purisima');
+    await enterSearchQuery('purisima');
 
     expect(await findListedTitles()).toEqual(['Mission La Purísima']);
   });
 
   test('a double tap on a result opens the marker once', async () => {
     await renderApp({ position: AUSTIN });
-    await searchFor('purisima');
+    await enterSearchQuery('purisima');
     const result = await screen.findByText('Mission La Purísima');
     fireEvent.press(result);
     fireEvent.press(result);
@@ -137,7 +137,7 @@ describe('Map', () => {
 
   test('"See on map" closes the search that led to the marker', async () => {
     await renderApp({ position: AUSTIN });
-    await searchFor('purisima');
+    await enterSearchQuery('purisima');
     fireEvent.press(await screen.findByText('Mission La Purísima'));
     await pressButton('See on map');
 

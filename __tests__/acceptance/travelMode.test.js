@@ -107,14 +107,23 @@ it('offers Pro to a free user who returns to a paused trip', async () => {
   expect(await screen.findByRole('button', { name: 'Get background tracking' })).toBeOnTheScreen();
 });
 
-it('deletes a trip after asking, and keeps its visits', async () => {
-  const { history } = await renderApp({ position: routeMarkers[0] });
-  await driveRoute();
-  await pressControl('End trip');
+describe('deleting a trip after the confirmation', () => {
+  let history;
 
-  await pressControl('Delete trip');
-  await pressControl('Delete');
+  beforeEach(async () => {
+    ({ history } = await renderApp({ position: routeMarkers[0] }));
+    await driveRoute();
+    await pressControl('End trip');
+    await pressControl('Delete trip');
+    await pressControl('Delete');
+  });
 
-  expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
-  expect(history.store.getState().visits).toHaveLength(3);
+  it('removes it from Trips', async () => {
+    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+  });
+
+  it('keeps its visits', async () => {
+    await screen.findByText('No trips yet');
+    expect(history.store.getState().visits).toHaveLength(3);
+  });
 });

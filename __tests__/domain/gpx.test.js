@@ -8,7 +8,7 @@ const buildPoints = (tagName) =>
   POSITIONS.map(({ lat, lng }) => `<${tagName} lat="${lat}" lon="${lng}"/>`).join('');
 const SEGMENT = `<trkseg>${buildPoints('trkpt')}</trkseg>`;
 const TRACK_GPX = `<gpx><trk>${SEGMENT}</trk></gpx>`;
-const toErrorWith = (text) => expect.objectContaining({ userMessage: expect.stringContaining(text) });
+const buildErrorMatcher = (text) => expect.objectContaining({ userMessage: expect.stringContaining(text) });
 
 test.each([
   ['a track without timestamps', TRACK_GPX],
@@ -49,7 +49,7 @@ test('gives the same result when the text arrives one character at a time', () =
 });
 
 test('says that a file of waypoints has no route', () => {
-  expect(() => parseGpx(`<gpx>${buildPoints('wpt')}</gpx>`)).toThrow(toErrorWith('no route or track'));
+  expect(() => parseGpx(`<gpx>${buildPoints('wpt')}</gpx>`)).toThrow(buildErrorMatcher('no route or track'));
 });
 
 test.each([
@@ -58,9 +58,9 @@ test.each([
   ['KML', '<kml></kml>'],
   ['CSV', 'lat,lng\n1,2'],
 ])('refuses %s', (_description, text) => {
-  expect(() => parseGpx(text)).toThrow(toErrorWith('isn’t a complete GPX file'));
+  expect(() => parseGpx(text)).toThrow(buildErrorMatcher('isn’t a complete GPX file'));
 });
 
 test.each(['91', '', 'north'])('names the line of a point whose latitude is "%s"', (latText) => {
-  expect(() => parseGpx(`\n${TRACK_GPX.replace('30.25', latText)}`)).toThrow(toErrorWith('Line 2'));
+  expect(() => parseGpx(`\n${TRACK_GPX.replace('30.25', latText)}`)).toThrow(buildErrorMatcher('Line 2'));
 });

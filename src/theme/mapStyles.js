@@ -24,7 +24,11 @@ export const MAP_COLORS = {
 export function buildGoogleMapStyle(colorScheme) {
   const colors = MAP_COLORS[colorScheme];
   const setColor = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });
-  const hide = (featureType, elementType) => ({ featureType, elementType, stylers: [{ visibility: 'off' }] });
+  const hideFeature = (featureType, elementType) => ({
+    featureType,
+    elementType,
+    stylers: [{ visibility: 'off' }],
+  });
   return [
     setColor('all', 'geometry', colors.land),
     setColor('all', 'labels.text.fill', colors.label),
@@ -34,7 +38,7 @@ export function buildGoogleMapStyle(colorScheme) {
     setColor('road', 'geometry', colors.road),
     setColor('road.highway', 'geometry', colors.highway),
     setColor('water', 'geometry', colors.water),
-    hide('poi', 'labels'),
-    hide('transit', 'all'),
+    hideFeature('poi', 'labels'),
+    hideFeature('transit', 'all'),
   ];
 }

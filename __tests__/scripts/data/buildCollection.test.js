@@ -25,7 +25,7 @@ const RECORD = {
   lng: -97.74,
 };
 
-function buildFrom(fieldSets, features = []) {
+function buildTestCollection(fieldSets, features = []) {
   const dataset = {
     id: 'test',
     sourceId: 'nps',
@@ -40,7 +40,7 @@ function buildFrom(fieldSets, features = []) {
 }
 
 async function buildOneMarker(fields) {
-  return (await buildFrom([fields])).markers[0];
+  return (await buildTestCollection([fields])).markers[0];
 }
 
 describe('buildCollection', () => {
@@ -89,12 +89,12 @@ describe('buildCollection', () => {
     [{ text: '?' }, 'no text'],
     [{ key: 'other' }, 'repeated key'],
   ])('rejects %j as "%s"', async (fields, reason) => {
-    const { report } = await buildFrom([{ key: 'other' }, fields]);
+    const { report } = await buildTestCollection([{ key: 'other' }, fields]);
     expect(report.datasets.test.rejectedCountsByReason).toEqual({ [reason]: 1 });
   });
 
   test('accounts for every row in the report', async () => {
-    const { report } = await buildFrom([{}, { key: 'copy' }, { key: 'untitled', title: '' }]);
+    const { report } = await buildTestCollection([{}, { key: 'copy' }, { key: 'untitled', title: '' }]);
     expect(report.datasets.test).toMatchObject({
       readCount: 3,
       rejectedCount: 1,
@@ -108,7 +108,7 @@ describe('buildCollection', () => {
       properties: { name: 'Alder' },
       geometry: { type: 'Polygon', coordinates: [buildSquareRing(west, 40, 1)] },
     }));
-    const { markers, lands } = await buildFrom([], features);
+    const { markers, lands } = await buildTestCollection([], features);
     expect(markers).toMatchObject([
       { title: 'Alder Language Area', category: 'native_land', nativeLandId: lands[0].id },
     ]);
@@ -137,7 +137,7 @@ describe('files', () => {
   });
 
   test('writes one marker per line', async () => {
-    const collection = await buildFrom([{}, { key: 'ford', title: 'Birch Ford' }]);
+    const collection = await buildTestCollection([{}, { key: 'ford', title: 'Birch Ford' }]);
     await writeCollection({ projectDirectory: directory, ...collection });
     const text = await readFile(path.join(directory, 'build/collection/markers.ndjson'), 'utf8');
     expect(
@@ -151,7 +151,10 @@ describe('files', () => {
   test.each([
     ['missing', async () => {}],
     ['sample', writeSampleNativeLandAssets],
-    ['real', async (projectDirectory) => writeCollection({ projectDirectory, ...(await buildFrom([])) })],
+    [
+      'real',
+      async (projectDirectory) => writeCollection({ projectDirectory, ...(await buildTestCollection([])) }),
+    ],
   ])('recognizes %s native land assets', async (expected, writeAssets) => {
     await writeAssets(directory);
     expect(await getNativeLandAssetStatus(directory)).toBe(expected);

@@ -2,7 +2,7 @@
 const RURAL_POSITION = { lat: 30.45, lng: -98.55 };
 
 const buildScenario = (state, options) => ({ screen: 'map', state, route: 'Map', ...options });
-const searchFor = (text) => (app) => app.fill('Search markers by title', text);
+const enterSearchQuery = (text) => (app) => app.fill('Search markers by title', text);
 
 export const scenarios = [
   buildScenario('default', { hasNarrowVariant: true }),
@@ -23,9 +23,12 @@ export const scenarios = [
   }),
   buildScenario('list', { run: (app) => app.tap('button', 'List markers in view') }),
   buildScenario('filters', { run: (app) => app.tap('button', 'Filters') }),
-  buildScenario('search-results', { hasNarrowVariant: true, run: searchFor('fort') }),
-  buildScenario('search-too-short', { run: searchFor('f') }),
-  buildScenario('search-empty', { run: searchFor('zzyzx') }),
-  buildScenario('search-loading', { serverFault: ['hanging', 'searchMarkers'], run: searchFor('zzyzx') }),
-  buildScenario('search-error', { isOffline: true, run: searchFor('fort') }),
+  buildScenario('search-results', { hasNarrowVariant: true, run: enterSearchQuery('fort') }),
+  buildScenario('search-too-short', { run: enterSearchQuery('f') }),
+  buildScenario('search-empty', { run: enterSearchQuery('zzyzx') }),
+  buildScenario('search-loading', {
+    serverFault: ['hanging', 'searchMarkers'],
+    run: enterSearchQuery('zzyzx'),
+  }),
+  buildScenario('search-error', { isOffline: true, run: enterSearchQuery('fort') }),
 ];

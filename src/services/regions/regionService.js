@@ -95,7 +95,7 @@ export function createRegionService({
     return runningDownloads.get(regionName).completion;
   }
 
-  /** Downloads the regions in order. When all have ended, rejects with the first failure, if any. */
+  /** Downloads the regions concurrently. When all have ended, rejects with the first failure, if any. */
   async function downloadRegions(regionNames) {
     await Promise.all(regionNames.map(downloadRegion));
     const error = regionNames.map((name) => store.getState().downloads[name]?.error).find(Boolean);

@@ -9,19 +9,39 @@ const GRATICULE_MAJOR_INTERVAL = 4;
 const LABEL_SPACING_PX = { x: 112, y: 58 };
 const LARGE_CITY_POPULATION = 400_000;
 
-const fill = (fillColor, fillOpacity = 1) => ({ stroke: false, fillColor, fillOpacity });
-const stroke = (color, weight, opacity = 1) => ({ fill: false, color, weight, opacity });
+const buildFillStyle = (fillColor, fillOpacity = 1) => ({ stroke: false, fillColor, fillOpacity });
+const buildStrokeStyle = (color, weight, opacity = 1) => ({ fill: false, color, weight, opacity });
 
 // In drawing order. The lines are accurate to a few kilometres, so they stop before street zoom.
 const LAYERS = [
-  { name: 'land', getStyle: (colors) => fill(colors.land) },
-  { name: 'urbanAreas', minZoom: 5, maxZoom: 11, getStyle: (colors) => fill(colors.road, 0.45) },
-  { name: 'countyBorders', minZoom: 7, maxZoom: 12, getStyle: (colors) => stroke(colors.border, 0.6, 0.3) },
-  { name: 'rivers', minZoom: 4, maxZoom: 12, getStyle: (colors, zoom) => stroke(colors.water, zoom / 3) },
-  { name: 'borders', maxZoom: 12, getStyle: (colors) => stroke(colors.border, 0.8, 0.8) },
-  { name: 'lakes', maxZoom: 12, getStyle: (colors) => fill(colors.water) },
-  { name: 'roads', minZoom: 6, maxZoom: 12, getStyle: (colors, zoom) => stroke(colors.road, zoom / 6) },
-  { name: 'highways', minZoom: 5, maxZoom: 12, getStyle: (colors, zoom) => stroke(colors.highway, zoom / 6) },
+  { name: 'land', getStyle: (colors) => buildFillStyle(colors.land) },
+  { name: 'urbanAreas', minZoom: 5, maxZoom: 11, getStyle: (colors) => buildFillStyle(colors.road, 0.45) },
+  {
+    name: 'countyBorders',
+    minZoom: 7,
+    maxZoom: 12,
+    getStyle: (colors) => buildStrokeStyle(colors.border, 0.6, 0.3),
+  },
+  {
+    name: 'rivers',
+    minZoom: 4,
+    maxZoom: 12,
+    getStyle: (colors, zoom) => buildStrokeStyle(colors.water, zoom / 3),
+  },
+  { name: 'borders', maxZoom: 12, getStyle: (colors) => buildStrokeStyle(colors.border, 0.8, 0.8) },
+  { name: 'lakes', maxZoom: 12, getStyle: (colors) => buildFillStyle(colors.water) },
+  {
+    name: 'roads',
+    minZoom: 6,
+    maxZoom: 12,
+    getStyle: (colors, zoom) => buildStrokeStyle(colors.road, zoom / 6),
+  },
+  {
+    name: 'highways',
+    minZoom: 5,
+    maxZoom: 12,
+    getStyle: (colors, zoom) => buildStrokeStyle(colors.highway, zoom / 6),
+  },
 ];
 
 function createShapeLayers(map, baseMap, colors) {
@@ -60,7 +80,7 @@ function createGraticule(map, colors) {
       const opacity = index % GRATICULE_MAJOR_INTERVAL === 0 ? 0.6 : 0.22;
       lines.push(
         L.polyline(getEndPoints(index * stepDegrees), {
-          ...stroke(colors.highway, 1, opacity),
+          ...buildStrokeStyle(colors.highway, 1, opacity),
           interactive: false,
         }),
       );
