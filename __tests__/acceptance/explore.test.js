@@ -8,7 +8,7 @@ import { buildSampleData } from '../../dev/sample-data/index.js';
 import { getDistanceM } from '../../domain/geo.js';
 import { buildMarkerLink } from '../../domain/links.js';
 import { importCollection } from '../../scripts/import/importCollection.js';
-import { pressButton } from '../support/controls.js';
+import { pressButton, pressControl } from '../support/controls.js';
 import { setAirplaneMode, setServerFault } from '../support/device.js';
 import { buildMarker } from '../support/markerFactories.js';
 import { navigateTo, renderApp } from '../support/renderApp.js';
@@ -149,7 +149,7 @@ describe('Map', () => {
     await position.refreshPosition();
     navigateTo('Map');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Show the closest' }));
+    await pressControl('Show the closest');
 
     expect(await screen.findAllByTestId('map-marker')).not.toHaveLength(0);
   });
